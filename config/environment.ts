@@ -1,0 +1,5 @@
+import Constants from 'expo-constants';
+
+export const APP_VERSION = Constants.expoConfig?.version ?? 'unknown';
+
+export const SUPPORT_EMAIL = process.env.EXPO_PUBLIC_SUPPORT_EMAIL ?? 'support@nearside.example';

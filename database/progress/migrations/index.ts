@@ -1,0 +1,4 @@
+import { initialMigration } from './001-initial';
+
+/** Append only: SQLite's `user_version` counts how many of these a device has applied. */
+export const MIGRATIONS = [initialMigration];

@@ -1,0 +1,35 @@
+import type { AttemptSummary } from './attempt';
+
+export interface ItemStatus {
+  /** The submitted attempt with the highest score, or null where there is none. */
+  bestAttempt: AttemptSummary | null;
+  /** The attempt that this device can resume, or null where there is none. */
+  runningAttempt: AttemptSummary | null;
+}
+
+/** Sums up attempts of one kind by the case, mock or clip that they refer to. */
+export function getStatusByRefId(
+  attempts: AttemptSummary[],
+  deviceId: string,
+): Map<string, ItemStatus> {
+  const statuses = new Map<string, ItemStatus>();
+  for (const attempt of attempts) {
+    const status = statuses.get(attempt.refId) ?? { bestAttempt: null, runningAttempt: null };
+    if (attempt.state === 'inProgress' && attempt.deviceId === deviceId) {
+      status.runningAttempt = attempt;
+    }
+    if (attempt.state === 'submitted' && attempt.score > (status.bestAttempt?.score ?? -1)) {
+      status.bestAttempt = attempt;
+    }
+    statuses.set(attempt.refId, status);
+  }
+  return statuses;
+}
+
+/** Takes mocks newest first, and returns the ones that reflect ability, oldest first. */
+export function getTrendAttempts(mocks: AttemptSummary[], maxCount: number): AttemptSummary[] {
+  return mocks
+    .filter((mock) => mock.state === 'submitted' && !mock.expiredWhileAway)
+    .slice(0, maxCount)
+    .reverse();
+}

@@ -1,0 +1,9 @@
+export type MarkKind = 'checklistTick' | 'bookmark' | 'readMark';
+
+export interface Mark {
+  kind: MarkKind;
+  itemId: string;
+  isSet: boolean;
+  updatedAt: number;
+  deletedAt: number | null;
+}

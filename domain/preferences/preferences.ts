@@ -1,0 +1,31 @@
+export type AppearancePreference = 'system' | 'light' | 'dark';
+
+export const SPEECH_RATE_RANGE = { min: 0.5, max: 1.5 } as const;
+
+/** Local calendar dates, as yyyy-MM-dd. The three tests are booked separately. */
+export interface TestDates {
+  theory: string | null;
+  hazard: string | null;
+  caseStudies: string | null;
+}
+
+export interface Preferences {
+  appearance: AppearancePreference;
+  /** Multiplies the system's text size. */
+  textScale: number;
+  speechRate: number;
+  hapticsEnabled: boolean;
+  hasSeenHazardTutorial: boolean;
+  testDates: TestDates;
+  dailyMinutes: number;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  appearance: 'system',
+  textScale: 1,
+  speechRate: 1,
+  hapticsEnabled: true,
+  hasSeenHazardTutorial: false,
+  testDates: { theory: null, hazard: null, caseStudies: null },
+  dailyMinutes: 45,
+};

@@ -1,0 +1,29 @@
+import type { AccessState } from '@/domain/access/access';
+import type { Preferences } from '@/domain/preferences/preferences';
+
+import { abandonOutdatedAttempts, submitExpiredAttempts } from './quiz/settleAttempts';
+import type { Services } from './services';
+import { openAppStorage, type AppStorage } from './storage/appStorage';
+import { loadPreferences } from './storage/preferenceStore';
+
+export interface LaunchState {
+  storage: AppStorage;
+  preferences: Preferences;
+  access: AccessState;
+}
+
+/** Loads what the first screen needs. */
+export async function launchApp(services: Services): Promise<LaunchState> {
+  const [storage, preferences] = await Promise.all([
+    openAppStorage(services),
+    loadPreferences(services.keyValueStore),
+  ]);
+
+  const now = services.clock.getNow();
+  // A full disk must not stop the learner reading. These writes are tried again at the next launch.
+  await submitExpiredAttempts(storage, now)
+    .then(() => abandonOutdatedAttempts(storage, now))
+    .catch(() => undefined);
+
+  return { storage, preferences, access: await storage.access.getState() };
+}
