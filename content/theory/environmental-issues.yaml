@@ -206,8 +206,8 @@ questions:
       - Your standing passengers
     correctIndex: 1
     explanation: >-
-      Diesel makes the road as slippery as ice and is hard to see. A motorcyclist leaning into the
-      turn can fall without any warning, so make sure that your filler cap is secure and its seal is
+      Diesel makes the road very slippery and is hard to see. A motorcyclist leaning into the turn
+      can fall without any warning, so make sure that your filler cap is secure and its seal is
       sound.
     source: Highway Code, Annex 6
     studyTopicId: gears-and-fuel-saving
@@ -277,7 +277,7 @@ questions:
       Clean air and low emission zones charge or penalise vehicles that don't meet a set standard,
       and the rules differ between cities. Check the coach's registration before you go, so that
       your operator can send another or pay.
-    source: GOV.UK, Driving in a clean air zone
+    source: Good driving practice
     studyTopicId: gears-and-fuel-saving
   - id: environmental-issues-021
     stem: Your coach is described as Euro VI. What does this refer to?

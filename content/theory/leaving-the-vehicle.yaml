@@ -144,7 +144,7 @@ questions:
     options:
       - Count them at the door, then put them under your seat
       - Leave them in the tray, as the cab is covered by a camera
-      - Cover the cash tray with your jacket and close the cab door
+      - Cover the cash tray and close the cab door
       - Take them with you, or lock them away as your operator directs
     correctIndex: 3
     explanation: >-
@@ -155,8 +155,8 @@ questions:
   - id: leaving-the-vehicle-012
     stem: Your coach has been parked unattended in a public car park for three hours. What should you do when you return?
     options:
-      - Start it up and rely on the dashboard to show any problem
-      - Board the passengers first, then check the lockers at the next stop
+      - Start it up and check the dashboard for warnings
+      - Board the passengers and check it at the next stop
       - Walk round it, looking for damage and signs of tampering
       - Look it over only if its alarm has been going off
     correctIndex: 2
@@ -166,7 +166,7 @@ questions:
     source: Good driving practice
     studyTopicId: blind-spots-and-parking
   - id: leaving-the-vehicle-013
-    stem: A street is narrow, and you think of parking your coach with two wheels on the pavement. Where is this banned unless signs allow it?
+    stem: A street is narrow, and you think of parking your coach with two wheels on the pavement. Where does the Highway Code say that you must not do this?
     options:
       - On red routes and nowhere else
       - In London and nowhere else
