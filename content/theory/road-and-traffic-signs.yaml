@@ -109,19 +109,19 @@ questions:
     source: Highway Code, Traffic signs
     studyTopicId: signs-and-markings
   - id: road-and-traffic-signs-008
-    stem: Your double-decker is 4.3 metres high. Where can you rely on the headroom shown at this bridge?
-    imageAsset: sign-arch-headroom.svg
-    imageDescription: Two red triangles reading '14 feet 6 inches' and '4.4 m' between two upright posts on a black and yellow arch
+    stem: You're driving a double-decker that's 4.5 metres high when you pass this sign. What should you do?
+    imageAsset: sign-low-bridge-ahead.svg
+    imageDescription: A blue sign reading 'Low bridge 2 miles ahead', above a red ring around '4.4 m' and '14 feet 6 inches'
     options:
-      - Close to the kerb on your left
-      - Anywhere in your own lane, at a slow speed
-      - Anywhere between the two kerbs
-      - Between the two upright markers on the arch
+      - Stop at once, as the height limit starts at this sign
+      - Carry on slowly and check the clearance at the bridge
+      - Carry on, as a blue sign is only advice about the bridge
+      - Find a suitable route before you reach the bridge
     correctIndex: 3
     explanation: >-
-      An arch drops towards its sides, so the signed height holds only across the marked section.
-      Wait for oncoming traffic to clear, then line up so that the whole bus goes through
-      straight.
+      This is advance warning of a height limit that your bus exceeds. It's placed early so that
+      you can divert while there's still a junction to use, and avoid reversing away from the
+      bridge.
     source: Highway Code, Traffic signs
     studyTopicId: low-bridges
   - id: road-and-traffic-signs-009
