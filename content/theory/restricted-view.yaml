@@ -208,16 +208,16 @@ questions:
     source: Good driving practice
     studyTopicId: blind-spots-and-parking
   - id: restricted-view-015
-    stem: The road slopes steeply down to the kerb where you're pulling in with a double-decker. What should you watch for?
+    stem: Rain and road dirt have blurred your nearside mirror during a journey. What should you do?
     options:
-      - The offside mirror dropping to head height
-      - The top deck leaning out towards oncoming traffic
-      - The front wheels lifting and losing their grip
-      - The top deck leaning towards poles and shop canopies
+      - Rely on the interior mirror until it dries
+      - Signal earlier for left turns to make up for it
+      - Keep further from the kerb until the end of the trip
+      - Stop somewhere safe and clean it
     correctIndex: 3
     explanation: >-
-      A small tilt at the wheels becomes a large one at roof height, and you can't see the top
-      corner from the cab. Leave extra room from anything that stands close to the kerb.
+      A smeared mirror may still show a car's headlights while hiding a cyclist in dark clothes.
+      Nothing else gives you that view, so clean it, and use the mirror heaters if they're fitted.
     source: Good driving practice
     studyTopicId: blind-spots-and-parking
   - id: restricted-view-016
@@ -303,7 +303,7 @@ questions:
   - id: restricted-view-022
     stem: Why is it risky to put a bag or a clipboard on top of the dashboard?
     options:
-      - It dazzles the drivers of oncoming vehicles
+      - It sets off the automatic emergency braking
       - It weakens the signal to the ticket machine
       - It enlarges the blind spot in front of the bus
       - It stops the wipers from clearing the screen
