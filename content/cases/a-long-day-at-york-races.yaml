@@ -12,7 +12,7 @@ scenario: >-
   having dinner on the way home, but no other stop will last more than 2 hours. The organiser wants
   to know how late the day can run.
 
-  Her colleague Owen has the second coach. He has been told to stay with it all afternoon and be
+  Her colleague Declan has the second coach. He has been told to stay with it all afternoon and be
   ready to move whenever the stewards ask, which could be at any moment.
 
   At 16:30 Bethan finds that she'll have to reverse out of her space, with racegoers walking behind
@@ -57,7 +57,7 @@ questions:
     source: Regulation 561/2006, article 4
     studyTopicId: assimilated-rest
   - id: a-long-day-at-york-races-3
-    stem: How should Owen's afternoon be recorded?
+    stem: How should Declan's afternoon be recorded?
     options:
       - As a break
       - As availability
@@ -65,9 +65,9 @@ questions:
       - As other work
     correctIndex: 3
     explanation: >-
-      Owen has to remain at the coach, ready to work, for a wait whose length he can't foresee. That
-      is working time. Unlike Bethan he isn't free to leave, so the afternoon can't form any part of
-      his rest.
+      Declan has to remain at the coach, ready to work, for a wait whose length he can't foresee.
+      That is working time. Unlike Bethan he isn't free to leave, so the afternoon can't form any
+      part of his rest.
     optionNotes:
       - A break is used only for recovery, and he's on call at his post.
       - That needs the length of the wait to be known beforehand.

@@ -23,7 +23,7 @@ questions:
     stem: Which hours rules apply to Job A?
     options:
       - Assimilated, because she covers 184 km in the day
-      - Domestic, because the route is no more than 50 km
+      - Domestic, because the route itself is short enough
       - Assimilated, because the bus has over 16 seats
       - Domestic, because it runs on only one day a week
     correctIndex: 1

@@ -38,24 +38,24 @@ questions:
     source: Good driving practice
     studyTopicId: braking-systems
   - id: the-hill-into-ballater-2
-    stem: What should Alasdair do while he waits in the lay-by?
+    stem: Some passengers want to stretch their legs in the lay-by. Where should Alasdair ask them to wait?
     options:
-      - Check each brake carefully by touching it
-      - Let the brakes cool naturally, watching for smoke
-      - Pump the pedal, to bring the pressure back
-      - Pour cold water over the wheels to cool them
+      - Behind the coach, where they can warn traffic to slow down
+      - On the verge, well clear of the coach and the road
+      - Across the road, where there's a view
+      - Close beside the wheels, sheltered from the cold wind
     correctIndex: 1
     explanation: >-
-      Overheated brakes need time to lose their heat. Alasdair should keep the coach secure on level
-      ground, stay clear of the hot parts and watch for smoke, ready to get everyone off if there's
-      any sign of fire.
+      Until the cause of the smell is known, there's a chance of fire at a wheel, and passing
+      traffic is a danger in any lay-by. Alasdair should let people off on the nearside and keep
+      them together, away from both.
     optionNotes:
-      - They could burn him badly.
-      - Right. They need time, and very hot brakes can start a fire.
-      - That uses up air and does nothing for the heat.
-      - Sudden cooling can crack a disc or drum, and the steam can scald.
+      - A vehicle entering the lay-by could crush them.
+      - Right. That keeps them away from both hazards.
+      - Crossing from behind a coach is a needless risk.
+      - That is where the smell is coming from.
     source: Good driving practice
-    studyTopicId: braking-systems
+    studyTopicId: breakdowns-fire-and-evacuation
   - id: the-hill-into-ballater-3
     stem: What should Alasdair do about the gearbox on the second descent?
     options:

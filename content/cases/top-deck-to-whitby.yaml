@@ -76,18 +76,18 @@ questions:
     stem: What should Hannah expect as she leaves the high banks?
     options:
       - No change, as the load will hold the bus steady
-      - A gradual loss of speed, but no swerve
       - A sudden push towards the left verge
+      - A gradual loss of speed, but no swerve
       - A sudden push towards the centre line
-    correctIndex: 2
+    correctIndex: 1
     explanation: >-
       The banks have been sheltering the bus. In the open, the wind from the right hits its tall
       side all at once and pushes it left. She should slow down beforehand and keep both hands on
       the wheel.
     optionNotes:
       - A high load makes it more sensitive.
-      - That is the effect of a headwind.
       - Right. The wind from her right will catch the whole side.
+      - That is the effect of a headwind.
       - That would need a wind from her left.
     source: Highway Code rule 232
     studyTopicId: weather-and-night-driving
