@@ -4,7 +4,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { rasteriseSvg } from './images/rasteriseSvg';
-import { ContentError, getErrorMessage } from './problem';
+import { createFileError, getErrorMessage } from './problem';
 import { resolveArgumentPath, runCommand } from './runCommand';
 
 const USAGE = 'Usage: npm run content:preview -- <output.png> <svg file>...';
@@ -29,14 +29,14 @@ async function renderTile(file: string): Promise<Buffer> {
       .composite([{ input: label, gravity: 'south' }])
       .toBuffer();
   } catch (error) {
-    throw new ContentError([{ file, message: getErrorMessage(error) }]);
+    throw createFileError(file, getErrorMessage(error));
   }
 }
 
 runCommand(async () => {
   const [outputFile, ...svgFiles] = process.argv.slice(2).map(resolveArgumentPath);
   if (!outputFile?.endsWith('.png') || svgFiles.length === 0) {
-    throw new ContentError([{ file: 'content:preview', message: USAGE }]);
+    throw createFileError('content:preview', USAGE);
   }
   const tiles = await Promise.all(svgFiles.map(renderTile));
   const across = Math.min(tiles.length, MAX_COLUMN_COUNT);

@@ -18,6 +18,10 @@ export class ContentError extends Error {
   }
 }
 
+export function createFileError(file: string, message: string): ContentError {
+  return new ContentError([{ file, message }]);
+}
+
 export function assertNoProblems(problems: Problem[]): void {
   if (problems.length > 0) throw new ContentError(problems);
 }

@@ -1,6 +1,6 @@
 import type { Problem } from '../problem';
 import { listQuestionImages } from '../source/assetReferences';
-import { listQuestions, type Content } from '../source/loadContent';
+import { listQuestions, type Content, type QuestionGroup } from '../source/loadContent';
 import { CONTENT_PATHS } from '../source/paths';
 import { getGuessingScores } from './guessing';
 import { checkCount, checkRange, checkUniqueField, listFieldProblems } from './rules';
@@ -12,10 +12,7 @@ function checkOneIsFree(items: { freeTrial: boolean }[], unit: string): string |
   return checkCount(items.filter((item) => item.freeTrial).length, 1, `free ${unit}`);
 }
 
-export function checkGuessing(
-  file: string,
-  groups: Content['banks'] | Content['cases'],
-): Problem[] {
+export function checkGuessing(file: string, groups: QuestionGroup[]): Problem[] {
   return getGuessingScores(listQuestions(groups))
     .filter((score) => !score.isWithinLimits)
     .map(({ name, percent, minPercent, maxPercent }) => ({

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Problem } from '../problem';
 import { listImageReferences, listMediaReferences } from '../source/assetReferences';
-import { listQuestions, type Content } from '../source/loadContent';
+import { listQuestions, type Content, type QuestionGroup } from '../source/loadContent';
 import { checkReference, checkUniqueField, listFieldProblems } from './rules';
 
 export function checkAssetsExist(projectDirectory: string, content: Content): Problem[] {
@@ -37,14 +37,21 @@ export function checkMockCasesExist({ caseMocks, cases }: Content): Problem[] {
   );
 }
 
+export function checkStudyTopicLinks(
+  groups: QuestionGroup[],
+  studyTopics: Content['studyTopics'],
+): Problem[] {
+  return listQuestions(groups).flatMap((question) =>
+    listFieldProblems(question, {
+      studyTopicId: checkReference(question.studyTopicId, studyTopics),
+    }),
+  );
+}
+
 export function checkLinks(content: Content): Problem[] {
   const { banks, cases, studyTopics, guides, checklistSteps } = content;
   return [
-    ...listQuestions([...banks, ...cases]).flatMap((question) =>
-      listFieldProblems(question, {
-        studyTopicId: checkReference(question.studyTopicId, studyTopics),
-      }),
-    ),
+    ...checkStudyTopicLinks([...banks, ...cases], studyTopics),
     ...studyTopics.flatMap((topic) =>
       listFieldProblems(topic, { linkedBankId: checkReference(topic.linkedBankId, banks) }),
     ),

@@ -1,24 +1,26 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Catalogue, TheoryBankEdition } from '@/domain/content/catalogue';
 
 import {
   checkAssetsExist,
-  checkLinks,
   checkMockCasesExist,
+  checkStudyTopicLinks,
   checkUniqueIds,
 } from '../checks/references';
-import { buildImages, removeUnusedImages } from '../images/buildImages';
+import { buildImages } from '../images/buildImages';
+import { removeUnusedImages } from '../images/removeUnusedImages';
 import { assertNoProblems, ContentError } from '../problem';
 import { listImageReferences, listMediaReferences } from '../source/assetReferences';
-import { listFiles, loadContent, readSettings, type Content } from '../source/loadContent';
+import { loadContent, readSettings, type Content } from '../source/loadContent';
 import { CONTENT_PATHS } from '../source/paths';
+import { writeFileAtomically } from '../writeFileAtomically';
 import { compileContent } from './compileContent';
 import { createAssetModule } from './createAssetModule';
 import { createCatalogue } from './createCatalogue';
 import { createDatabaseFile } from './createDatabaseFile';
 import { createSearchEntries } from './createSearchEntries';
-import { writeFileAtomically } from './writeFileAtomically';
 
 export interface BuildOptions {
   /** Holds content/, and the videos in assets/. */
@@ -28,9 +30,9 @@ export interface BuildOptions {
 
 function loadValidContent(projectDirectory: string, edition: TheoryBankEdition): Content {
   const isLicensed = edition === 'licensed';
-  if (isLicensed && listFiles(projectDirectory, CONTENT_PATHS.licensedTheory).length === 0) {
+  if (isLicensed && !existsSync(path.join(projectDirectory, CONTENT_PATHS.licensedBanks))) {
     const message =
-      `"licensed" is set, but ${CONTENT_PATHS.licensed}/ holds no bank. ` +
+      `"licensed" is set, but ${CONTENT_PATHS.licensedBanks} does not exist. ` +
       'Run npm run content:import, or set "original".';
     throw new ContentError([{ file: CONTENT_PATHS.settings, field: 'theoryBank', message }]);
   }
@@ -41,7 +43,7 @@ function loadValidContent(projectDirectory: string, edition: TheoryBankEdition):
     ...checkMockCasesExist(content),
     ...checkAssetsExist(projectDirectory, content),
     // content:check reads only the original bank, and an import may predate a renamed study topic.
-    ...(isLicensed ? checkLinks(content) : []),
+    ...(isLicensed ? checkStudyTopicLinks(content.banks, content.studyTopics) : []),
   ]);
   return content;
 }
@@ -73,6 +75,6 @@ export async function buildContent(options: BuildOptions): Promise<Catalogue> {
     path.join(outputDirectory, 'bundledAssets.ts'),
     Buffer.from(createAssetModule({ outputDirectory, contentVersion, databasePath, assetPaths })),
   );
-  await removeUnusedImages(imageDirectory, images);
+  await removeUnusedImages(imageDirectory, [...assetPaths.values()]);
   return catalogue;
 }

@@ -1,14 +1,14 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { writeFileAtomically } from '../compile/writeFileAtomically';
 import { getHash } from '../hash';
 import { mapConcurrently } from '../mapConcurrently';
 import { assertNoProblems, getErrorMessage, type Problem } from '../problem';
 import type { AssetReference } from '../source/assetReferences';
+import { writeFileAtomically } from '../writeFileAtomically';
 import { fillIconPaths, rasteriseSvg } from './rasteriseSvg';
 
 /** The longer side: 600 points on a 2x tablet, or the full width of a 3x phone. */
@@ -63,13 +63,4 @@ export async function buildImages(
   });
   assertNoProblems(problems);
   return images;
-}
-
-export async function removeUnusedImages(directory: string, images: BuiltImages): Promise<void> {
-  const usedNames = new Set([...images.values()].map(({ filePath }) => path.basename(filePath)));
-  for (const name of await readdir(directory)) {
-    if (name.endsWith('.webp') && !usedNames.has(name)) {
-      await rm(path.join(directory, name), { force: true });
-    }
-  }
 }

@@ -13,6 +13,9 @@ import * as schemas from './schemas';
 /** `file` is relative to the project directory. */
 export type WithFile<Item> = Item & { file: string };
 
+/** A bank or a case. */
+export type QuestionGroup = WithFile<{ questions: schemas.SourceQuestion[] }>;
+
 export interface Content {
   banks: WithFile<schemas.SourceBank>[];
   cases: WithFile<schemas.SourceCase>[];
@@ -81,10 +84,12 @@ export function loadContent(
     return (readFile(file, schema) ?? []).map((item) => ({ ...item, file }));
   }
 
-  const theoryDirectory =
-    edition === 'licensed' ? CONTENT_PATHS.licensedTheory : CONTENT_PATHS.theory;
+  const banks =
+    edition === 'licensed'
+      ? readList(CONTENT_PATHS.licensedBanks, schemas.licensedBanksSchema)
+      : readDirectory(CONTENT_PATHS.theory, schemas.bankSchema);
   const content: Content = {
-    banks: sortByOrder(readDirectory(theoryDirectory, schemas.bankSchema)),
+    banks: sortByOrder(banks),
     cases: readDirectory(CONTENT_PATHS.cases, schemas.caseSchema),
     caseMocks: readList(CONTENT_PATHS.caseMocks, schemas.caseMocksSchema),
     studyTopics: sortByOrder(readDirectory(CONTENT_PATHS.study, schemas.studyTopicSchema)),
@@ -97,9 +102,7 @@ export function loadContent(
   return { content, problems, files };
 }
 
-export function listQuestions(
-  groups: WithFile<{ questions: schemas.SourceQuestion[] }>[],
-): WithFile<schemas.SourceQuestion>[] {
+export function listQuestions(groups: QuestionGroup[]): WithFile<schemas.SourceQuestion>[] {
   return groups.flatMap(({ file, questions }) =>
     questions.map((question) => ({ ...question, file })),
   );

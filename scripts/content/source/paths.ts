@@ -11,7 +11,6 @@ export const CONTENT_PATHS = {
   clips: 'content/hazard/clips.json',
   videos: 'content/explainers/videos.json',
   images: 'content/images',
-  licensed: 'content/licensed',
-  licensedTheory: 'content/licensed/theory',
+  licensedBanks: 'content/licensed/banks.json',
   licensedImages: 'content/licensed/images',
 } as const;

@@ -48,6 +48,8 @@ export const bankSchema = z.strictObject({
   questions: z.array(questionSchema).min(1),
 });
 
+export const licensedBanksSchema = z.array(bankSchema).min(1);
+
 export const caseSchema = z.strictObject({
   id,
   title: text,
