@@ -50,7 +50,7 @@ questions:
       - Your theory test certificate
       - Your latest medical report
       - Your Driver CPC card
-      - Your contract of employment
+      - Your training course certificates
     correctIndex: 2
     explanation: >-
       The Driver CPC card, also called the driver qualification card, proves that you're qualified
@@ -287,12 +287,14 @@ questions:
     source: Driver CPC Regulations 2007, regulation 3
     studyTopicId: documents-and-licences
   - id: essential-documents-022
-    stem: You're taking a British coach party on a one-off tour of Germany. Which document describing the trip must be on board?
+    stem: >-
+      You're taking a British coach party on a one-off tour of Germany. Which document describing
+      the trip must be on board?
     options:
-      - A copy of the tour brochure
+      - A regular service authorisation
       - A local service registration
       - An Interbus journey form
-      - A certificate of initial fitness
+      - A section 19 permit
     correctIndex: 2
     explanation: >-
       A tour is an occasional service, and needs a journey form, or waybill, completed before you

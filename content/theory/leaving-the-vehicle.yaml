@@ -166,17 +166,19 @@ questions:
     source: Good driving practice
     studyTopicId: blind-spots-and-parking
   - id: leaving-the-vehicle-013
-    stem: A street is narrow, and you think of parking your coach with two wheels on the pavement. Where does the Highway Code say that you must not do this?
+    stem: >-
+      A street is narrow, and you think of parking your coach with two wheels on the pavement. Where
+      does the Highway Code say that you must not do this?
     options:
-      - On red routes and nowhere else
-      - In London and nowhere else
+      - In London and in Wales
+      - In Scotland and in Wales
       - In London and in Scotland
-      - In Wales and nowhere else
+      - Throughout Great Britain
     correctIndex: 2
     explanation: >-
-      Pavement parking is against the law in London and Scotland, and you shouldn't do it elsewhere.
-      It forces wheelchair users and people with prams into the road, and a coach's weight can break
-      the paving.
+      With limited exceptions, pavement parking is against the law in London and Scotland. Elsewhere
+      you shouldn't do it unless signs permit it. It forces wheelchair users and people with prams
+      into the road, and a coach's weight can break the paving.
     source: Highway Code rule 244
     studyTopicId: blind-spots-and-parking
   - id: leaving-the-vehicle-014
