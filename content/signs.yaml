@@ -43,7 +43,7 @@
   name: Weak bridge
   meaning: >-
     No vehicles with a maximum gross weight over the figure shown, in tonnes. It applies to buses,
-    even when they are empty.
+    even when they are empty, unless a plate exempts empty vehicles.
   imageAsset: sign-weak-bridge.svg
 - id: goods-weight-limit
   category: bus-limits
@@ -718,8 +718,8 @@
   category: markings
   name: Double white lines, solid on your side
   meaning: >-
-    Cross only to turn into premises or a side road, or to pass a stationary vehicle. You may also
-    pass a cycle, horse or road maintenance vehicle doing 10 mph or less.
+    Cross only if the road is clear, to turn into premises or a side road or to pass a stationary
+    vehicle. You may also pass a cycle, horse or road maintenance vehicle doing 10 mph or less.
   imageAsset: marking-double-white-solid.svg
 - id: marking-double-white-broken
   category: markings

@@ -74,7 +74,8 @@ questions:
     correctIndex: 3
     explanation: >-
       The letters 'mgw' stand for maximum gross weight, the most that the vehicle is allowed to
-      weigh. The limit covers all types of vehicle, and running empty doesn't change that figure.
+      weigh. The limit covers buses as well as lorries. Running empty makes no difference, unless a
+      plate makes an exception for empty vehicles.
     source: Highway Code, Traffic signs
     studyTopicId: weights-and-dimensions
   - id: road-and-traffic-signs-006
@@ -129,8 +130,8 @@ questions:
     imageAsset: sign-overhead-cable.svg
     imageDescription: A red triangle around a lightning flash, above a plate reading 'Safe height 16 feet 6 inches (5.0 m)'
     options:
-      - An exposed road prone to lightning
-      - A low bridge with sharp steel edges
+      - A risk of lightning on an exposed road
+      - A sharp zigzag bend under a low bridge
       - A live rail set into the road surface
       - A live electric cable above the road
     correctIndex: 3
@@ -138,7 +139,7 @@ questions:
       The flash warns of an overhead electric cable, and the plate gives the tallest vehicle that
       can pass safely. On an open top, think about standing passengers and anything that they hold
       up.
-    source: Highway Code rule 292
+    source: Highway Code, Traffic signs
     studyTopicId: junctions-and-level-crossings
   - id: road-and-traffic-signs-010
     stem: Why does this sign matter to the driver of a long, low-floor bus?
@@ -706,7 +707,7 @@ questions:
     imageAsset: sign-side-winds.svg
     imageDescription: A red triangle around a tapering cloth tube flying from a pole
     options:
-      - A stop signal at an airfield
+      - A checkpoint for high-sided vehicles
       - Gusts that push the bus sideways
       - Fog drifting across the road
       - Sudden noise from low aircraft
@@ -714,14 +715,14 @@ questions:
     explanation: >-
       The windsock warns of side winds, which affect high-sided vehicles most. Reduce your speed,
       hold the wheel with both hands and expect other road users to be blown off line too.
-    source: Highway Code rule 232
+    source: Highway Code, Traffic signs
     studyTopicId: weather-and-night-driving
   - id: road-and-traffic-signs-047
     stem: What are you approaching when you see this sign?
     imageAsset: sign-tunnel.svg
     imageDescription: A red triangle around a black opening edged with stone blocks
     options:
-      - An ancient monument
+      - A narrow gateway in a wall
       - A hump bridge
       - A road tunnel
       - A low arched bridge
@@ -1054,9 +1055,10 @@ questions:
       - Set them down if a teacher is watching
     correctIndex: 2
     explanation: >-
-      The entrance must be kept clear of stationary vehicles, even those dropping off children. A
-      bus there would hide pupils from passing drivers and block the pupils' own view of the road.
-    source: Highway Code, Road markings
+      Keep the entrance clear, even when you're dropping off children. Where upright signs ban
+      stopping, it's an offence. A bus there would hide pupils from passing drivers and block the
+      pupils' own view of the road.
+    source: Highway Code rule 238, and Road markings
     studyTopicId: signs-and-markings
   - id: road-and-traffic-signs-069
     stem: Your tour party's hotel has these lines outside, and there are no other markings or signs. What may you do there?
@@ -1097,7 +1099,7 @@ questions:
       - At normal speed, overtaking any slower cars
       - At a low, even speed the whole way
       - Braking at each hump and speeding up between
-      - With the nearside wheels in the gutter
+      - At normal speed, straddling the centre line
     correctIndex: 1
     explanation: >-
       The plate gives the distance over which the humps continue. Holding a reduced speed
