@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import { describeEndpoint } from '../http/describeEndpoint.ts';
+import {
+  checkoutRequestSchema,
+  checkoutSchema,
+  entitlementHeadersSchema,
+  entitlementSchema,
+  paymentEventSchema,
+  pricesSchema,
+  restoreRequestSchema,
+  restoreResponseSchema,
+  returnQuerySchema,
+  webhookHeadersSchema,
+  webhookResponseSchema,
+} from './contract.ts';
+
+export const purchaseEndpoints = [
+  describeEndpoint({
+    operationId: 'getPrices',
+    method: 'get',
+    path: '/prices',
+    summary: 'Get the price of each module',
+    success: { status: 200, description: 'The configured prices', schema: pricesSchema },
+    errorCodes: ['payments_unavailable'],
+  }),
+  describeEndpoint({
+    operationId: 'startCheckout',
+    method: 'post',
+    path: '/checkout',
+    summary: 'Open an order for a module, or return the one that is already open',
+    authentication: 'optional',
+    body: checkoutRequestSchema,
+    success: { status: 200, description: 'The open order', schema: checkoutSchema },
+    errorCodes: ['already_owned', 'rate_limited', 'payments_unavailable'],
+  }),
+  describeEndpoint({
+    operationId: 'getReturnPage',
+    method: 'get',
+    path: '/checkout/return',
+    summary: 'The page that takes the browser back to the app. It grants nothing.',
+    query: returnQuerySchema,
+    success: { status: 200, description: 'The page', schema: z.string(), mediaType: 'text/html' },
+    errorCodes: [],
+  }),
+  describeEndpoint({
+    operationId: 'getEntitlement',
+    method: 'get',
+    path: '/entitlement',
+    summary: 'Get the payments of the account, the references and the payment ids',
+    authentication: 'optional',
+    headers: entitlementHeadersSchema,
+    success: { status: 200, description: 'Modules and payments', schema: entitlementSchema },
+    errorCodes: [],
+  }),
+  describeEndpoint({
+    operationId: 'restorePurchases',
+    method: 'post',
+    path: '/restore',
+    summary: 'Register references on the device, and link unlinked ones to the account',
+    authentication: 'optional',
+    body: restoreRequestSchema,
+    success: { status: 200, description: 'One result each', schema: restoreResponseSchema },
+    errorCodes: ['rate_limited'],
+  }),
+  describeEndpoint({
+    operationId: 'receivePaymentEvent',
+    method: 'post',
+    path: '/webhooks/payment',
+    summary: 'Receive an event from the payment provider, signed as in Standard Webhooks',
+    headers: webhookHeadersSchema,
+    body: paymentEventSchema,
+    success: { status: 200, description: 'The event is stored', schema: webhookResponseSchema },
+    errorCodes: [
+      'invalid_signature',
+      'unknown_order',
+      'payments_unavailable',
+      'database_unavailable',
+    ],
+  }),
+];
