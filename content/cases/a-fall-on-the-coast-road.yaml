@@ -152,7 +152,7 @@ questions:
       - The duties don't depend on another driver.
       - Right. Passengers count, and no impact is needed.
       - An injury caused by the way that the bus was driven is enough.
-    source: Highway Code rules 286 and 287
+    source: Road Traffic Act 1988, section 170
     studyTopicId: breakdowns-fire-and-evacuation
   - id: a-fall-on-the-coast-road-8
     stem: What was the main cause of the incident?

@@ -22,7 +22,7 @@ questions:
   - id: a-gale-on-the-severn-1
     stem: Which way should Winston cross the Severn?
     options:
-      - By the M48, keeping carefully to the middle lane
+      - By the M4, as coaches may never use the M48
       - By the M4, as his coach is high-sided
       - By the M48, as his light load makes it safe
       - By the M48, as the closure is for lorries
@@ -32,7 +32,7 @@ questions:
       him. The shielded bridge is open. Checking before departure lets him change route calmly and
       tell his office.
     optionNotes:
-      - No lane is open to a high-sided vehicle.
+      - Coaches can use it when it's open to them.
       - Right. The closure applies to any vehicle of that shape.
       - A light load makes a tall vehicle easier to blow over.
       - Wind acts on a coach's side just as on a lorry's.

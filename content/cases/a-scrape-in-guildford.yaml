@@ -8,9 +8,9 @@ scenario: >-
   right lock, and hears a scrape. The nearside rear corner of the bus has swung over the kerb and
   dented a car parked on a forecourt. Nobody is hurt, and the car's owner can't be found.
 
-  Simran leaves a note under the wiper. A passenger who saw it happen is about to get off. A
-  shopkeeper comes out, says that the bus has also cracked his signboard, and asks for details. He
-  wants her to sign a statement that it was all her fault.
+  Nobody asks for her details, so Simran writes a note to leave under the wiper. A passer-by tells
+  her to put in it that she accepts all the blame and that the company will pay. A passenger who saw
+  it happen is about to get off.
 
   On the bus, a corner panel is now sticking out with a jagged edge, at about the height of a
   cyclist's arm. The lights all work. Her shift ends at 18:00, she passes an open police station on
@@ -20,21 +20,21 @@ scenario: >-
   close behind a parked van.
 questions:
   - id: a-scrape-in-guildford-1
-    stem: What must Simran give the shopkeeper?
+    stem: If the car's owner had come out and asked, what would Simran have had to give?
     options:
-      - Nothing, as the rules cover only damage to vehicles
+      - Nothing, as the car was parked on private land
       - Her first name, her staff number and the route number
       - Her name and address, the bus owner's, and the registration
       - Her driving licence, to keep until the claim is settled
     correctIndex: 2
     explanation: >-
-      After a collision that damages property, a driver must stop and give their own name and
-      address, the vehicle owner's, and the registration number to anyone with reasonable grounds.
-      The shopkeeper's signboard gives him those grounds.
+      After a collision that causes damage, a driver must stop and give their own name and address,
+      the vehicle owner's, and the registration number to anyone with reasonable grounds. The owner
+      of a dented car plainly has those grounds.
     optionNotes:
-      - They cover other property as well.
+      - The duty covers property beside the road too.
       - That isn't enough to meet the legal duty.
-      - Right. He has reasonable grounds to ask for all of these.
+      - Right. The owner would have reasonable grounds to ask for all of these.
       - She needn't hand over any document to keep.
     source: Highway Code rule 286
     studyTopicId: breakdowns-fire-and-evacuation
@@ -58,22 +58,22 @@ questions:
     source: Highway Code rule 286
     studyTopicId: breakdowns-fire-and-evacuation
   - id: a-scrape-in-guildford-3
-    stem: How should Simran respond to the request for a signed statement?
+    stem: What should Simran's note say?
     options:
-      - Offer him cash for the sign to close the matter
-      - Deny firmly that the bus touched anything
-      - Decline politely, and leave liability to the insurers
-      - Sign it, as the law requires her to be truthful
+      - That she'll pay in cash if the owner rings her privately
+      - That the car was badly parked and partly to blame
+      - What was damaged, when, and how to reach her operator
+      - That she accepts the blame and the company will pay
     correctIndex: 2
     explanation: >-
-      Simran is shaken, and doesn't know whether the signboard was already cracked. Deciding fault
-      is for her operator and the insurers. She can be courteous and sorry that it happened without
-      signing anything.
+      Simran is shaken, and doesn't know what damage the car already had. Deciding who pays is for
+      her operator and the insurers. A short, courteous, factual note helps the owner without
+      committing anyone.
     optionNotes:
-      - A private deal could look like a cover-up.
-      - That would be untrue.
-      - Right. She has to give details, not a verdict.
-      - Nothing requires her to sign anything for him.
+      - A private deal would hide the collision from her operator.
+      - That's an opinion, and will only cause a dispute.
+      - Right. It gives the facts and leaves liability to the insurers.
+      - She can't make that promise for her employer.
     source: Good driving practice
     studyTopicId: customer-service-and-conflict
   - id: a-scrape-in-guildford-4

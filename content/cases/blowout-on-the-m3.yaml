@@ -116,7 +116,7 @@ questions:
   - id: blowout-on-the-m3-6
     stem: By how much was the front axle overloaded at the recent weighing?
     options:
-      - "150 kg"
+      - "125 kg"
       - "250 kg"
       - "350 kg"
       - "450 kg"
@@ -126,7 +126,7 @@ questions:
       kg. Overloading makes tyres flex and overheat, and may have contributed to the failure. The
       load needs moving back or reducing.
     optionNotes:
-      - This is a slip in the subtraction.
+      - This is the excess on each wheel, not on the axle.
       - Right. That's 7,350 kg less 7,100 kg.
       - This rounds the limit down to 7,000 kg.
       - This adds the 350 and the 100 instead of subtracting.

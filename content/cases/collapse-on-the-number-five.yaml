@@ -9,8 +9,8 @@ scenario: >-
 
   The man, who is about 60, is lying on the floor of the bus. He had been rubbing his chest. He
   doesn't respond when Trevor shakes his shoulders and shouts. With his airway open, he makes an
-  occasional noisy gasp, but his chest isn't rising regularly. Three passengers offer to help, and
-  none has had any training. Another is filming.
+  occasional noisy gasp, but his chest isn't rising regularly, so Trevor starts CPR. Three
+  passengers offer to help, and none has had any training. Another is filming.
 
   After two minutes, Trevor's arms are tiring. The defibrillator arrives, and gives one shock. The
   man still isn't responding or breathing normally.
@@ -20,41 +20,41 @@ scenario: >-
   keeps going over what happened.
 questions:
   - id: collapse-on-the-number-five-1
-    stem: What do the gasps mean?
+    stem: How should Trevor have opened the man's airway?
     options:
-      - He's breathing and needs the recovery position
-      - He's coming round and should be watched closely
-      - He's choking and needs to be slapped on the back
-      - He isn't breathing normally and needs CPR
+      - By raising the head on a folded coat
+      - By propping the man up against a seat
+      - By pulling the tongue out with his fingers
+      - By lifting the chin forward with his fingers
     correctIndex: 3
     explanation: >-
-      Someone who is unresponsive and not breathing normally should be treated as being in cardiac
-      arrest. Irregular gasps often fool bystanders into waiting. Trevor should start chest
-      compressions without delay.
+      In an unconscious person the tongue falls back and blocks the throat, and lifting the chin
+      clears it. Only then can breathing be judged. This man's occasional gasps aren't normal
+      breathing, so Trevor was right to start CPR.
     optionNotes:
-      - Gasping isn't normal breathing, and he would die on his side.
-      - Waiting would waste the minutes that matter most.
-      - Nothing suggests a blocked airway, and he's unresponsive.
-      - Right. Occasional gasps are common in cardiac arrest.
+      - That bends the neck forwards and narrows the airway.
+      - His head would drop forwards and block it.
+      - That doesn't hold the airway open, and he could be bitten.
+      - Right. This moves the tongue away from the back of the throat.
     source: Highway Code, Annex 7
     studyTopicId: first-aid
   - id: collapse-on-the-number-five-2
-    stem: How should Trevor use the three helpers?
+    stem: How should Trevor use the three helpers at the start?
     options:
-      - Have them carry the man into the leisure centre
-      - Have one call 999 and another fetch the defibrillator
-      - Have them watch the man while he radios the depot
-      - Have them stand back, as they aren't trained
+      - They watch the man while Trevor fetches the defibrillator
+      - One calls 999 while another fetches the defibrillator
+      - One fetches the defibrillator, and calls 999 if it doesn't work
+      - They carry the man carefully to the defibrillator
     correctIndex: 1
     explanation: >-
       Several things need doing at once, and Trevor can do only one. Pointing to a particular person
       for each job gets it done. The call handler can give the cabinet's code and coach them over
       the speaker.
     optionNotes:
-      - Moving him wastes time when the floor will do.
-      - Right. Both happen while he stays with the man.
-      - That delays both the ambulance and the first aid.
-      - No training is needed to phone or to fetch.
+      - Nobody would be giving CPR.
+      - Right. Both happen at once, and he stays with the man.
+      - The ambulance is needed whatever the machine does.
+      - That interrupts CPR, and the machine is portable.
     source: Highway Code, Annex 7
     studyTopicId: first-aid
   - id: collapse-on-the-number-five-3
@@ -101,7 +101,7 @@ questions:
       - Keep everyone clear of him until the ambulance arrives
       - Take the pads off carefully and roll him on to his side
       - Switch the machine off and on to make it shock again
-      - Carry on with first aid as the machine directs, with the pads left on
+      - Go straight back to compressions, with the pads left on
     correctIndex: 3
     explanation: >-
       One shock often isn't enough. A defibrillator talks its users through each step and reassesses
@@ -111,7 +111,7 @@ questions:
       - People need to stand clear only during analysis and the shock.
       - He still isn't breathing normally, and may need another shock.
       - It decides for itself when a shock will help.
-      - Right. It will check him again and say what to do.
+      - Right. He still needs CPR, and the machine will check him again.
     source: Highway Code, Annex 7
     studyTopicId: first-aid
   - id: collapse-on-the-number-five-6

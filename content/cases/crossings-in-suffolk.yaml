@@ -92,7 +92,7 @@ questions:
       high the wires look.
     optionNotes:
       - Right. That's 5 metres less 3.8 metres.
-      - This takes 3 from 5 and then mishandles the 0.8.
+      - This takes the coach to be 3.2 metres high.
       - This uses 5.8 metres, the usual height of tramway wires.
       - This forgets to borrow a metre when subtracting 0.8.
     source: Highway Code rule 292

@@ -13,10 +13,10 @@ scenario: >-
   services. At 10:25 she's ready to go, but counts 43 people. A man calls out that everyone is back.
   Just then the last passenger hurries aboard, and Nadia leaves on time.
 
-  She turns off the M4 on to the A46. This stretch is a single carriageway with national speed limit
-  signs, and ends in a long, steep hill down into the city. A passenger asks her to describe the
-  sights on the way in. As the coach nears the setting-down point, several people stand up to reach
-  their coats.
+  Later, with her breaks in order, she leaves the M4 for the A46. This stretch is a single
+  carriageway with national speed limit signs, and ends in a long, steep hill down into the city. A
+  passenger asks her to describe the sights on the way in. As the coach nears the setting-down
+  point, several people stand up to reach their coats.
 questions:
   - id: day-trip-to-bath-1
     stem: A queue builds on the M4 after Reading. If Nadia keeps driving, what's the latest time she can start her next break?

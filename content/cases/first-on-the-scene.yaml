@@ -133,7 +133,7 @@ questions:
     source: Highway Code, Annex 7
     studyTopicId: first-aid
   - id: first-on-the-scene-7
-    stem: Once the fire risk has been removed, what should be done for the car passenger?
+    stem: If she's in no further danger, what should be done for the car passenger?
     options:
       - Leave her in her seat and ask her to keep still
       - Ask her to turn her head to see how bad it is

@@ -92,7 +92,7 @@ questions:
       - The duty is to carry it, not to produce it later.
       - Right. He must have it with him when driving professionally.
       - It's needed on local buses too.
-    source: GOV.UK, Driver CPC training
+    source: Vehicle Drivers (Certificates of Professional Competence) Regulations 2007, regulation 11
     studyTopicId: documents-and-licences
   - id: first-week-in-brighton-5
     stem: What should Patrick do at the timing point?

@@ -14,9 +14,9 @@ scenario: >-
   climb a barrier. A passenger who is a mechanic offers to look at the engine, and to set out the
   coach's warning triangle.
 
-  Nia has a mobile phone, but isn't sure exactly where she is. When a fitter has repaired the coach,
-  a traffic officer sees everyone back on board and leaves her to rejoin the motorway. The hard
-  shoulder ahead is clear, and traffic in lane 1 is doing about 55 mph.
+  Nia has a mobile phone, but isn't sure exactly where she is. An hour later, a fitter has repaired
+  the coach and she's ready to go on. The hard shoulder ahead is clear, and traffic in lane 1 is
+  doing about 55 mph.
 questions:
   - id: hard-shoulder-on-the-m4-1
     stem: How should Nia position the coach?

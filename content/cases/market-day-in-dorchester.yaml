@@ -139,7 +139,7 @@ questions:
       - Edge forward to show them that the lights have changed
       - Wait until the couple have finished crossing
       - Go when the light turns green, wherever they are
-      - Drive slowly behind them once his half is clear of the kerb
+      - Drive slowly behind them once they're past the bus
     correctIndex: 1
     explanation: >-
       At a pelican crossing, flashing amber means that Nathan must give way to anyone on it. Older

@@ -55,7 +55,7 @@ questions:
     source: Good driving practice
     studyTopicId: passenger-safety-and-comfort
   - id: rush-hour-in-reading-3
-    stem: What should Tomasz say to anyone he can't take?
+    stem: If Tomasz has to leave anyone behind this morning, what should he tell them?
     options:
       - That he's sorry, and when the next bus is due
       - That they can complain to the office if they wish

@@ -13,9 +13,9 @@ scenario: >-
   There's a railway telephone at the side of the crossing, and Tendai has his cab radio. The powered
   doors don't respond to the button. Two passengers suggest pushing.
 
-  A few minutes later, Tendai has spoken to the signaller, who is trying to contact a train and has
-  told him to keep everyone away. A passenger realises that her handbag is still on the bus. Just
-  then, the amber light comes on and the alarm starts.
+  A few minutes later, Tendai has spoken to the signaller, who is trying to contact a train. A
+  passenger realises that her handbag is still on the bus. Just then, the amber light comes on and
+  the alarm starts.
 
   In the end, the train stops short. That evening, Tendai is asked to write a report.
 questions:

@@ -93,7 +93,7 @@ questions:
       - Some dangerous vapours have little smell.
       - That would pump vapour into the saloon.
       - That lets in even more outside air.
-    source: Highway Code rule 285
+    source: Good driving practice
     studyTopicId: breakdowns-fire-and-evacuation
   - id: the-overturned-tanker-5
     stem: What should Monique tell the passenger who wants a cigarette?
@@ -125,7 +125,7 @@ questions:
     explanation: >-
       Drivers must obey directions from the police at an incident, even ones that would otherwise be
       against the rules. Monique should say how much room the coach needs to turn, and ask for
-      someone to watch her back.
+      someone to guide her.
     optionNotes:
       - A spoken direction is enough.
       - Right. The police have closed the road to make it safe.

@@ -15,8 +15,7 @@ scenario: >-
   just before a blind right-hand bend.
 
   At 18:30 she heads west for home, with the low sun straight ahead and a windscreen smeared with
-  insects. For a moment she can't see the road at all. Later, at dusk, a deer runs across 80 metres
-  in front of her, and vanishes into the trees.
+  insects. For a moment she can't see the road at all.
 questions:
   - id: through-the-new-forest-1
     stem: What should Uma expect from the pony and foal?
