@@ -1,4 +1,5 @@
 import { formatProblem } from '../problem';
+import { checkAllContent, checkFiles } from './checkContent';
 import { CONTENT_PATHS } from '../source/paths';
 import {
   createBank,
@@ -7,7 +8,6 @@ import {
   DRAWING_SVG,
 } from '../testing/sourceBuilders';
 import { createTemporaryProject, type TemporaryProject } from '../testing/temporaryProject';
-import { checkAllContent, checkFiles } from './checkContent';
 
 const BANK_FILE = 'content/theory/doors.yaml';
 
@@ -38,7 +38,7 @@ it('reports a named file that does not exist', async () => {
 
 it('reports the line of a YAML syntax error', async () => {
   project.writeFile(BANK_FILE, 'id: doors\ntitle: a: b\n');
-  expect(await listProblems(BANK_FILE)).toEqual([expect.stringContaining('line 2')]);
+  expect(await listProblems(BANK_FILE)).toEqual([expect.stringContaining('(2:9)')]);
 });
 
 it('reports every schema problem with its id and field', async () => {

@@ -1,14 +1,14 @@
 import path from 'node:path';
 
 import type { Problem } from '../problem';
-import { listFiles, loadContent, readSettings, type Content } from '../source/loadContent';
-import { CONTENT_PATHS } from '../source/paths';
 import * as completeness from './completeness';
 import { checkDrawings } from './drawings';
 import { checkAssetsExist, checkLinks, checkMockCasesExist, checkUniqueIds } from './references';
 import { checkStyle } from './style';
 import { readVideoFile } from './videoFile';
 import { checkClips, checkExplainers, checkTopicVideos, type VideoFiles } from './videos';
+import { listFiles, loadContent, readSettings, type Content } from '../source/loadContent';
+import { CONTENT_PATHS } from '../source/paths';
 
 export interface CheckResult {
   content: Content;

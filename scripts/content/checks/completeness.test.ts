@@ -1,12 +1,4 @@
 import { formatProblem } from '../problem';
-import type { SourceCase } from '../source/schemas';
-import {
-  createBank,
-  createCase,
-  createClip,
-  createContent,
-  createQuestion,
-} from '../testing/sourceBuilders';
 import {
   checkCaseMocks,
   checkCaseSet,
@@ -16,6 +8,14 @@ import {
   checkTheorySet,
 } from './completeness';
 import { BANK_QUESTION_COUNTS } from './targets';
+import type { SourceCase } from '../source/schemas';
+import {
+  createBank,
+  createCase,
+  createClip,
+  createContent,
+  createQuestion,
+} from '../testing/sourceBuilders';
 
 function createCompleteBanks(pictureCount: number) {
   return Object.entries(BANK_QUESTION_COUNTS).map(([id, questionCount], bankIndex) => {

@@ -1,10 +1,10 @@
 import type { Problem } from '../problem';
-import { listQuestionImages } from '../source/assetReferences';
-import { listQuestions, type Content, type QuestionGroup } from '../source/loadContent';
-import { CONTENT_PATHS } from '../source/paths';
 import { getGuessingScores } from './guessing';
 import { checkCount, checkRange, checkUniqueField, listFieldProblems } from './rules';
 import * as targets from './targets';
+import { listQuestionImages } from '../source/assetReferences';
+import { listQuestions, type Content, type QuestionGroup } from '../source/loadContent';
+import { CONTENT_PATHS } from '../source/paths';
 
 const AT_LEAST_ONE = { min: 1, max: Infinity };
 

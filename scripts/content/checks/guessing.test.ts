@@ -1,6 +1,6 @@
+import { formatGuessingScores, getGuessingScores } from './guessing';
 import type { SourceQuestion } from '../source/schemas';
 import { createQuestion } from '../testing/sourceBuilders';
-import { formatGuessingScores, getGuessingScores } from './guessing';
 
 function getPercent(strategyName: string, ...questions: Partial<SourceQuestion>[]) {
   const scores = getGuessingScores(questions.map(createQuestion));

@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Problem } from '../problem';
+import { checkReference, checkUniqueField, listFieldProblems } from './rules';
 import { listImageReferences, listMediaReferences } from '../source/assetReferences';
 import { listQuestions, type Content, type QuestionGroup } from '../source/loadContent';
-import { checkReference, checkUniqueField, listFieldProblems } from './rules';
 
 export function checkAssetsExist(projectDirectory: string, content: Content): Problem[] {
   return [...listImageReferences(content), ...listMediaReferences(content)]

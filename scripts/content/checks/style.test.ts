@@ -1,4 +1,5 @@
 import { formatProblem } from '../problem';
+import { checkStyle } from './style';
 import type { SourceCase, SourceQuestion, SourceStudyTopic } from '../source/schemas';
 import {
   createBank,
@@ -9,7 +10,6 @@ import {
   createStudyTopic,
   createWords,
 } from '../testing/sourceBuilders';
-import { checkStyle } from './style';
 
 function listProblems(items: Parameters<typeof createContent>[0]): string[] {
   return checkStyle(createContent(items)).map(formatProblem);

@@ -1,6 +1,9 @@
 import path from 'node:path';
 
 import type { Problem } from '../problem';
+import { checkNearDuplicates } from './nearDuplicates';
+import { checkCount, checkRange, listFieldProblems, type Limits } from './rules';
+import { SYLLABUS_IDS } from './targets';
 import { listQuestions, type Content, type WithFile } from '../source/loadContent';
 import {
   OPTION_COUNT,
@@ -9,9 +12,6 @@ import {
   type SourceQuestion,
 } from '../source/schemas';
 import { countWords, stripMarkdown } from '../source/text';
-import { checkNearDuplicates } from './nearDuplicates';
-import { checkCount, checkRange, listFieldProblems, type Limits } from './rules';
-import { SYLLABUS_IDS } from './targets';
 
 const THEORY_EXPLANATION_WORDS = { min: 20, max: 70 };
 const CASE_EXPLANATION_WORDS = { min: 25, max: 90 };

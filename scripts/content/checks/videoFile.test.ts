@@ -1,7 +1,7 @@
 import { createFile } from 'mp4box';
 
-import { createTemporaryProject } from '../testing/temporaryProject';
 import { readVideoFile } from './videoFile';
+import { createTemporaryProject } from '../testing/temporaryProject';
 
 const project = createTemporaryProject();
 afterAll(() => project.remove());

@@ -1,4 +1,6 @@
 import { formatProblem } from '../problem';
+import type { VideoFile } from './videoFile';
+import { checkClips, checkExplainers, checkTopicVideos } from './videos';
 import type { SourceClip } from '../source/schemas';
 import {
   createClip,
@@ -7,8 +9,6 @@ import {
   createStudyTopic,
   createVideo,
 } from '../testing/sourceBuilders';
-import type { VideoFile } from './videoFile';
-import { checkClips, checkExplainers, checkTopicVideos } from './videos';
 
 function listClipProblems(overrides: Partial<SourceClip>, file: Partial<VideoFile> = {}): string[] {
   const clip = createClip(overrides);

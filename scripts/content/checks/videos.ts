@@ -1,9 +1,9 @@
 import type { Problem } from '../problem';
+import { checkCount, checkRange, listFieldProblems } from './rules';
+import type { VideoFile } from './videoFile';
 import type { Content, WithFile } from '../source/loadContent';
 import { CONTENT_PATHS } from '../source/paths';
 import type { SourceClip } from '../source/schemas';
-import { checkCount, checkRange, listFieldProblems } from './rules';
-import type { VideoFile } from './videoFile';
 
 const CLIP_DURATION_MS = { min: 25_000, max: 40_000 };
 const WINDOW_DURATION_MS = { min: 3_000, max: 6_000 };

@@ -3,8 +3,8 @@ import type { Article } from '@/domain/content/article';
 import { getOptionText, type Question } from '@/domain/content/question';
 import { normaliseSearchText } from '@/domain/search/searchText';
 
-import { stripMarkdown } from '../source/text';
 import type { CompiledContent } from './compileContent';
+import { stripMarkdown } from '../source/text';
 
 function joinSearchText(...texts: (string | undefined)[]): string {
   return normaliseSearchText(texts.join(' '));

@@ -1,6 +1,5 @@
 import { mapConcurrently } from '../mapConcurrently';
 import { assertNoProblems, createFileError } from '../problem';
-import type { SourceBank } from '../source/schemas';
 import { findQuestionTable } from './findQuestionTable';
 import { createImageConverter } from './imageConverter';
 import { compareImports, type ImportSummary } from './importSummary';
@@ -10,6 +9,7 @@ import { readWorkbook } from './readWorkbook';
 import { createRowReader } from './rowReader';
 import { selectBusRows } from './selectBusRows';
 import { loadTargetBanks, type TargetBank } from './targetBanks';
+import type { SourceBank } from '../source/schemas';
 
 export interface ImportOptions {
   projectDirectory: string;

@@ -1,9 +1,9 @@
 import { getErrorMessage } from '../problem';
-import type { SourceQuestion } from '../source/schemas';
 import { normaliseName, OPTION_LETTERS, type ImageSlot } from './columns';
 import type { ImageConverter } from './imageConverter';
 import type { RowReader } from './rowReader';
 import type { TargetBank } from './targetBanks';
+import type { SourceQuestion } from '../source/schemas';
 
 /** The workbook describes no picture, and a guessed description could give the answer away. */
 const STEM_IMAGE_DESCRIPTION = 'Picture for this question';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import matter from 'gray-matter';
-import { parse as parseYaml } from 'yaml';
+import { load as parseYaml } from 'js-yaml';
 import type { z } from 'zod';
 
 import { getErrorMessage, type Problem } from '../problem';
@@ -13,7 +13,9 @@ export type ParseResult<Value> =
 function parseText(text: string, extension: string): unknown {
   if (extension === '.json') return JSON.parse(text);
   if (extension !== '.md') return parseYaml(text);
-  const { data, content } = matter(text, { engines: { yaml: (source) => parseYaml(source) } });
+  const { data, content } = matter(text, {
+    engines: { yaml: (source) => Object(parseYaml(source)) },
+  });
   return { ...data, body: content };
 }
 

@@ -3,10 +3,10 @@ import path from 'node:path';
 import { utils, write, type CellObject } from '@e965/xlsx';
 import sharp from 'sharp';
 
-import { importWorkbook, type ImportOptions } from '../licensed/importWorkbook';
-import { CONTENT_PATHS } from '../source/paths';
 import { createBank, createQuestion, createStudyTopic } from './sourceBuilders';
 import { createTemporaryProject } from './temporaryProject';
+import { importWorkbook, type ImportOptions } from '../licensed/importWorkbook';
+import { CONTENT_PATHS } from '../source/paths';
 
 export const WORKBOOK_HEADINGS = [
   ...['Item', 'Topic', 'Answer', 'Stem', 'Mark Answer', 'OptionA', 'OptionB', 'OptionC', 'OptionD'],

@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { stringify } from 'yaml';
+import { dump } from 'js-yaml';
 
 import { createContentRepository } from '@/database/content/contentRepository';
 import { openNodeDatabase } from '@/dev/testing/openNodeDatabase';
@@ -39,7 +39,7 @@ export function createTemporaryProject() {
     writeArticle(articleDirectory: string, { body, ...frontMatter }: SourceGuide): void {
       writeFile(
         `${articleDirectory}/${frontMatter.id}.md`,
-        `---\n${stringify(frontMatter)}---\n${body}`,
+        `---\n${dump(frontMatter)}---\n${body}`,
       );
     },
     async buildAndOpen() {
