@@ -1,6 +1,5 @@
-import Database from 'libsql';
-
 import { createSqlDatabase, type SqlDatabase, type SqlValue } from '@/database/sqlDatabase';
+import Database from 'libsql';
 
 /** Opens real SQLite in Node, for tests and benchmarks. */
 export function openNodeDatabase(filePath = ':memory:'): SqlDatabase {

@@ -1,6 +1,6 @@
+import type { ModuleId } from './access';
 import { THEORY_MOCK } from '../attempts/mockRules';
 import type { ContentIndex } from '../content/contentIndex';
-import type { ModuleId } from './access';
 
 export interface ModuleDescription {
   name: string;

@@ -1,6 +1,6 @@
-import type { Question } from '../content/question';
 import { isAnswered, isMockKind, type Answer, type Attempt } from './attempt';
 import { isExpired } from './deadline';
+import type { Question } from '../content/question';
 
 // Each function returns `attempt` itself when the action changes nothing.
 

@@ -1,5 +1,7 @@
-import type { ContentIndex } from '../content/contentIndex';
 import type { AttemptSummary } from './attempt';
+import { HAZARD_MOCK } from './mockRules';
+import type { ContentIndex } from '../content/contentIndex';
+import { formatTime } from '../text/dateFormatting';
 
 export function getAttemptTitle(attempt: AttemptSummary, content: ContentIndex): string {
   switch (attempt.kind) {
@@ -22,4 +24,12 @@ export function getAttemptTitle(attempt: AttemptSummary, content: ContentIndex):
     case 'spacedRepetition':
       return 'Review round';
   }
+}
+
+/** Says how far a running attempt has got, such as "Question 23 of 45". */
+export function describeProgress(attempt: AttemptSummary): string {
+  const { kind, currentIndex, maxScore, deadlineAt } = attempt;
+  if (kind === 'hazardMock') return `Clip ${currentIndex + 1} of ${HAZARD_MOCK.clipCount}`;
+  const position = `Question ${currentIndex + 1} of ${maxScore}`;
+  return deadlineAt === null ? position : `${position} · Ends at ${formatTime(deadlineAt)}`;
 }

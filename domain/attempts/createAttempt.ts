@@ -1,6 +1,6 @@
-import type { QuestionRef } from '../content/question';
 import type { Answer, Attempt, AttemptKind, ClipResult } from './attempt';
 import { THEORY_MOCK } from './mockRules';
+import type { QuestionRef } from '../content/question';
 
 export interface NewAttempt {
   id: string;

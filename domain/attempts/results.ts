@@ -1,5 +1,5 @@
-import { getPercentage } from '../statistics/percentage';
 import { isAnswered, type Answer } from './attempt';
+import { getPercentage } from '../statistics/percentage';
 
 export type AnswerFilter = 'all' | 'wrong' | 'flagged' | 'unanswered';
 

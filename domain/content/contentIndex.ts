@@ -1,4 +1,3 @@
-import type { Answer } from '../attempts/attempt';
 import type {
   CaseSummary,
   Catalogue,
@@ -7,6 +6,7 @@ import type {
   TopicBank,
 } from './catalogue';
 import type { QuestionRef } from './question';
+import type { Answer } from '../attempts/attempt';
 
 /** The catalogue, with look-ups by id. */
 export interface ContentIndex extends Catalogue {

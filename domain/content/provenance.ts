@@ -1,5 +1,5 @@
-import type { ModuleId } from '../access/access';
 import type { TheoryBankEdition } from './catalogue';
+import type { ModuleId } from '../access/access';
 
 export const NO_PASS_GUARANTEE = "Nearside helps you revise. It can't guarantee a pass.";
 

@@ -1,6 +1,6 @@
 export type AppearancePreference = 'system' | 'light' | 'dark';
 
-export const SPEECH_RATE_RANGE = { min: 0.5, max: 1.5 } as const;
+export const SPEECH_RATE_RANGE = { min: 0.5, max: 1.5, step: 0.1 } as const;
 
 /** Local calendar dates, as yyyy-MM-dd. The three tests are booked separately. */
 export interface TestDates {

@@ -1,6 +1,6 @@
-import type { ContentIndex } from '../content/contentIndex';
-import type { TopicBank } from '../content/catalogue';
 import { getPercentage, WEAK_PERCENTAGE_LIMIT } from './percentage';
+import type { TopicBank } from '../content/catalogue';
+import type { ContentIndex } from '../content/contentIndex';
 
 const WEAK_TOPIC_MIN_ANSWER_COUNT = 10;
 const WEAK_TOPIC_MAX_COUNT = 3;

@@ -1,0 +1,34 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+
+import { ToastHost } from '@/components/Feedback/ToastHost';
+import { PreferencesProvider } from '@/context/PreferencesContext';
+import { StorageContext } from '@/context/StorageContext';
+import { ThemeProvider } from '@/context/ThemeContext';
+import { createQueryClient } from '@/hooks/data/queryClient';
+import { showSaveError } from '@/hooks/toasts';
+import type { LaunchState } from '@/services/launch';
+
+export interface AppProvidersProps {
+  launchState: LaunchState;
+  children: ReactNode;
+}
+
+export function AppProviders({ launchState, children }: AppProvidersProps) {
+  const [queryClient] = useState(() => createQueryClient(launchState));
+  return (
+    <StorageContext value={launchState.storage}>
+      <QueryClientProvider client={queryClient}>
+        <PreferencesProvider
+          initialPreferences={launchState.preferences}
+          onSaveError={showSaveError}
+        >
+          <ThemeProvider>
+            {children}
+            <ToastHost />
+          </ThemeProvider>
+        </PreferencesProvider>
+      </QueryClientProvider>
+    </StorageContext>
+  );
+}

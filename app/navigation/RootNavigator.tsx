@@ -1,0 +1,67 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useTheme } from '@/context/ThemeContext';
+import { useExpiredMockSubmission } from '@/hooks/quiz/useExpiredMockSubmission';
+
+import { createLinkingOptions } from './linking';
+import { Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
+import { accountScreens } from '../screens/account/routes';
+import { caseScreens } from '../screens/cases/routes';
+import { NotFoundScreen } from '../screens/errors/NotFoundScreen';
+import { hazardScreens } from '../screens/hazard/routes';
+import { informationScreens } from '../screens/information/routes';
+import { planScreens } from '../screens/plan/routes';
+import { PurchaseSheetProvider } from '../screens/purchases/PurchaseSheetProvider';
+import { purchaseScreens } from '../screens/purchases/routes';
+import { quizScreens } from '../screens/quiz/routes';
+import { revisionScreens } from '../screens/revision/routes';
+import { settingsScreens } from '../screens/settings/routes';
+import { studyScreens } from '../screens/study/routes';
+
+export interface RootNavigatorProps {
+  onReady(): void;
+  children?: ReactNode;
+}
+
+export function RootNavigator({ onReady, children }: RootNavigatorProps) {
+  const { colors, isDark } = useTheme();
+  const [linking] = useState(createLinkingOptions);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  useExpiredMockSubmission();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      documentTitle={{ formatter: () => 'Nearside' }}
+      onReady={onReady}
+    >
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <PurchaseSheetProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {quizScreens}
+          {caseScreens}
+          {hazardScreens}
+          {revisionScreens}
+          {planScreens}
+          {studyScreens}
+          {informationScreens}
+          {accountScreens}
+          {purchaseScreens}
+          {settingsScreens}
+          <Stack.Screen name="NotFound" component={NotFoundScreen} />
+        </Stack.Navigator>
+        {children}
+      </PurchaseSheetProvider>
+    </NavigationContainer>
+  );
+}

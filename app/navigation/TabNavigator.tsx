@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import type { TabParamList } from './stack';
+import { TabBar } from './TabBar';
+import { CaseStudiesTab } from '../tabs/CaseStudiesTab';
+import { HomeTab } from '../tabs/HomeTab';
+import { MoreTab } from '../tabs/MoreTab';
+import { TheoryTab } from '../tabs/TheoryTab';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomeTab} />
+      <Tabs.Screen name="Theory" component={TheoryTab} />
+      <Tabs.Screen name="CaseStudies" component={CaseStudiesTab} />
+      <Tabs.Screen name="More" component={MoreTab} />
+    </Tabs.Navigator>
+  );
+}

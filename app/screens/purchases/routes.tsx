@@ -1,0 +1,9 @@
+import type { ScreenPaths } from '@/app/navigation/stack';
+
+export type PurchaseParamList = {
+  RestorePurchases: undefined;
+};
+
+export const purchasePaths: ScreenPaths = {};
+
+export const purchaseScreens = <></>;

@@ -1,0 +1,116 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { ActionButton } from '@/components/Buttons/ActionButton';
+import { IconButton } from '@/components/Buttons/IconButton';
+import { TextButton } from '@/components/Buttons/TextButton';
+import { Screen } from '@/components/Layout/Screen';
+import { ScreenFooter } from '@/components/Layout/ScreenFooter';
+import { MockClock } from '@/components/Quiz/MockClock';
+import { QuizHeader } from '@/components/Quiz/QuizHeader';
+import { useServices } from '@/context/ServicesContext';
+import { useContent } from '@/context/StorageContext';
+import { isAnswered, isMockKind } from '@/domain/attempts/attempt';
+import { getAttemptTitle } from '@/domain/attempts/attemptTitle';
+import { useQuizController } from '@/hooks/quiz/useQuiz';
+import { useHaptics } from '@/hooks/useHaptics';
+import type { Quiz } from '@/services/quiz/loadQuiz';
+
+import { LeaveMockGuard } from './LeaveMockGuard';
+import { QuestionPage } from './QuestionPage';
+import { ReviewSheet } from './ReviewSheet';
+
+export function QuizRunner({ quiz }: { quiz: Quiz }) {
+  const navigation = useNavigation();
+  const content = useContent();
+  const { clock } = useServices();
+  const playHaptic = useHaptics();
+  const { attempt, controller } = useQuizController(quiz.attempt);
+  const [isReviewOpen, setIsReviewOpen] = useState(false);
+
+  const { id: attemptId, state, answers, currentIndex, deadlineAt } = attempt;
+  useEffect(() => {
+    if (state === 'submitted') navigation.dispatch(StackActions.replace('Result', { attemptId }));
+    if (state === 'abandoned') navigation.goBack();
+  }, [attemptId, navigation, state]);
+
+  const answer = answers[currentIndex];
+  const question = answer && quiz.questionsById.get(answer.questionId);
+  if (state !== 'inProgress' || !question) return <Screen>{null}</Screen>;
+
+  const isMock = isMockKind(attempt.kind);
+  const isLast = currentIndex === answers.length - 1;
+  const position = `${currentIndex + 1} of ${answers.length}`;
+  const title = getAttemptTitle(attempt, content);
+  const finish = isMock ? () => setIsReviewOpen(true) : controller.submit;
+  // A practice case has just shown its scenario on a screen of its own.
+  const isNewScenario =
+    attempt.kind !== 'caseStudy' && answers[currentIndex - 1]?.caseId !== answer.caseId;
+
+  const chooseOption = (optionIndex: number) => {
+    void controller.chooseOption(question, optionIndex);
+    if (isMock) playHaptic('selection');
+    else playHaptic(optionIndex === question.correctIndex ? 'success' : 'error');
+  };
+
+  const mockTitle =
+    deadlineAt === null ? (
+      title
+    ) : (
+      <MockClock deadlineAt={deadlineAt} getNow={clock.getNow} onExpire={controller.submit} />
+    );
+
+  return (
+    <Screen>
+      <QuizHeader
+        exit="close"
+        title={isMock ? mockTitle : position}
+        progressFraction={(currentIndex + 1) / answers.length}
+        trailing={
+          isMock ? (
+            <IconButton icon="grid" label="Review answers" onPress={finish} />
+          ) : (
+            <TextButton label="Finish" size="large" maxScale={1.3} onPress={finish} />
+          )
+        }
+      />
+      <QuestionPage
+        key={question.id}
+        question={question}
+        scenario={quiz.scenariosByCaseId[question.caseId ?? '']}
+        isScenarioOpenAtFirst={isNewScenario}
+        label={isMock ? `Question ${position}` : title}
+        answer={answer}
+        isMarked={!isMock && isAnswered(answer)}
+        onChoose={chooseOption}
+        onToggleFlag={isMock ? controller.toggleFlag : undefined}
+      />
+      <ScreenFooter
+        secondary={
+          <ActionButton
+            label="Previous"
+            variant="secondary"
+            disabled={currentIndex === 0}
+            onPress={() => controller.moveBy(-1)}
+          />
+        }
+        primary={
+          isLast ? (
+            <ActionButton label={isMock ? 'Review' : 'See results'} onPress={finish} />
+          ) : (
+            <ActionButton label="Next" onPress={() => controller.moveBy(1)} />
+          )
+        }
+      />
+      {isMock && <LeaveMockGuard attempt={attempt} onAbandon={controller.abandon} />}
+      {isReviewOpen && (
+        <ReviewSheet
+          attempt={attempt}
+          onSelect={controller.moveTo}
+          onSubmit={controller.submit}
+          onClose={() => setIsReviewOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/stack';
+import { ActionButton } from '@/components/Buttons/ActionButton';
+import { EmptyState } from '@/components/Feedback/EmptyState';
+import { Notice } from '@/components/Feedback/Notice';
+import { Screen } from '@/components/Layout/Screen';
+import { ScreenBody } from '@/components/Layout/ScreenBody';
+import { ScreenFooter } from '@/components/Layout/ScreenFooter';
+import { QuizHeader } from '@/components/Quiz/QuizHeader';
+import { useContent } from '@/context/StorageContext';
+import { filterAnswers } from '@/domain/attempts/results';
+import { getGroupTitle, getQuestionRevision } from '@/domain/content/contentIndex';
+import { useSubmittedQuiz } from '@/hooks/quiz/useSubmittedQuiz';
+
+import { QuestionPage } from './QuestionPage';
+import { NotFoundScreen } from '../errors/NotFoundScreen';
+import { PendingScreen } from '../errors/PendingScreen';
+
+export function ReviewQuestionScreen({ route, navigation }: ScreenProps<'ReviewQuestion'>) {
+  const { attemptId, questionId, filter = 'all' } = route.params;
+  const content = useContent();
+  const query = useSubmittedQuiz(attemptId);
+  const [offset, setOffset] = useState(0);
+  if (!query.data) return <PendingScreen query={query} />;
+
+  const { attempt, questionsById, scenariosByCaseId } = query.data;
+  const answers = filterAnswers(attempt.answers, filter);
+  const firstIndex = answers.findIndex((answer) => answer.questionId === questionId);
+  const index = firstIndex + offset;
+  const answer = answers[index];
+  if (!answer) return <NotFoundScreen />;
+
+  const question = questionsById.get(answer.questionId);
+  const isChanged = getQuestionRevision(content, answer) === 'changed';
+  const scoreNote = `You got it ${answer.correct ? 'right' : 'wrong'} at the time, and your score stands.`;
+  const moveBy = (step: number) =>
+    setOffset((previous) => (answers[firstIndex + previous + step] ? previous + step : previous));
+
+  return (
+    <Screen>
+      <QuizHeader
+        title={`Question ${answer.index + 1}`}
+        progressFraction={(index + 1) / answers.length}
+      />
+      {question ? (
+        <QuestionPage
+          key={question.id}
+          question={question}
+          scenario={scenariosByCaseId[question.caseId ?? '']}
+          label={getGroupTitle(content, question) ?? ''}
+          // The stored choice refers to options that may no longer be the same.
+          answer={isChanged ? { ...answer, chosenIndex: question.correctIndex } : answer}
+          isMarked
+          notice={
+            isChanged && (
+              <Notice
+                message={`This question has changed, and this is its new answer. ${scoreNote}`}
+              />
+            )
+          }
+        />
+      ) : (
+        <ScreenBody>
+          <EmptyState icon="archive" title="This question has been removed" message={scoreNote} />
+        </ScreenBody>
+      )}
+      <ScreenFooter
+        secondary={
+          <ActionButton
+            label="Previous"
+            variant="secondary"
+            disabled={index === 0}
+            onPress={() => moveBy(-1)}
+          />
+        }
+        primary={
+          index === answers.length - 1 ? (
+            <ActionButton label="Done" onPress={navigation.goBack} />
+          ) : (
+            <ActionButton label="Next" onPress={() => moveBy(1)} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
+import type { AnswerFilter } from '@/domain/attempts/results';
+
+import { PastMocksScreen } from './PastMocksScreen';
+import { QuizScreen } from './QuizScreen';
+import { ResultScreen } from './ResultScreen';
+import { ReviewListScreen } from './ReviewListScreen';
+import { ReviewQuestionScreen } from './ReviewQuestionScreen';
+import { TheoryMockScreen } from './TheoryMockScreen';
+
+export type QuizParamList = {
+  TheoryMock: undefined;
+  PastMocks: undefined;
+  Quiz: { attemptId: string };
+  Result: { attemptId: string };
+  ReviewList: { attemptId: string };
+  ReviewQuestion: { attemptId: string; questionId: string; filter?: AnswerFilter };
+};
+
+export const quizPaths: ScreenPaths = {
+  TheoryMock: 'theory/mock',
+  PastMocks: 'theory/past-mocks',
+  Quiz: 'quiz/:attemptId',
+  Result: 'results/:attemptId',
+  ReviewList: 'results/:attemptId/review',
+  ReviewQuestion: 'results/:attemptId/review/:questionId',
+};
+
+export const quizScreens = (
+  <>
+    <Stack.Screen name="TheoryMock" component={TheoryMockScreen} />
+    <Stack.Screen name="PastMocks" component={PastMocksScreen} />
+    <Stack.Screen name="Quiz" component={QuizScreen} getId={({ params }) => params.attemptId} />
+    <Stack.Screen name="Result" component={ResultScreen} />
+    <Stack.Screen name="ReviewList" component={ReviewListScreen} />
+    <Stack.Screen name="ReviewQuestion" component={ReviewQuestionScreen} />
+  </>
+);

@@ -1,0 +1,11 @@
+import type { ScreenPaths } from '@/app/navigation/stack';
+
+export type RevisionParamList = {
+  Search: undefined;
+  CustomPractice: undefined;
+  Progress: undefined;
+};
+
+export const revisionPaths: ScreenPaths = {};
+
+export const revisionScreens = <></>;

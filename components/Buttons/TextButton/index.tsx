@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Buttons/Touchable';
+import { Icon, type IconName } from '@/components/Icon';
+import type { ColorName } from '@/constants/colors';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+
+export interface TextButtonProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  color?: ColorName;
+  size?: 'small' | 'large';
+  isCentered?: boolean;
+  disabled?: boolean;
+  /** Limits the text scale, for a button in a header. */
+  maxScale?: number;
+}
+
+export function TextButton(props: TextButtonProps) {
+  const { label, onPress, icon, size = 'small', isCentered, disabled, maxScale } = props;
+  const color = disabled ? 'textMuted' : (props.color ?? 'primary');
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.button, isCentered && styles.centered]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <AppText
+        variant={size === 'large' ? 'bodyStrong' : 'secondaryStrong'}
+        color={color}
+        maxScale={maxScale}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  centered: { justifyContent: 'center' },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_MAX_WIDTH, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+export interface ScreenFooterProps {
+  /** The main button, which takes the spare width. */
+  primary: ReactNode;
+  secondary?: ReactNode;
+}
+
+export function ScreenFooter({ primary, secondary }: ScreenFooterProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
+      <View style={styles.buttons}>
+        {secondary}
+        <View style={styles.primary}>{primary}</View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  footer: {
+    paddingTop: SPACING.md,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  buttons: {
+    width: '100%',
+    maxWidth: COLUMN_MAX_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+  },
+  primary: { flexGrow: 1, flexBasis: 130 },
+}));

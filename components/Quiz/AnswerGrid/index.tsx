@@ -1,0 +1,82 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Buttons/Touchable';
+import { Icon } from '@/components/Icon';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
+import { createThemedStyles, useTheme } from '@/context/ThemeContext';
+import { isAnswered } from '@/domain/attempts/attempt';
+import type { IndexedAnswer } from '@/domain/attempts/results';
+
+export interface AnswerGridProps {
+  answers: IndexedAnswer[];
+  currentIndex: number;
+  onSelect(index: number): void;
+}
+
+export function AnswerGrid({ answers, currentIndex, onSelect }: AnswerGridProps) {
+  const styles = useStyles();
+  const { isTablet } = useTheme();
+  const width = `${100 / (isTablet ? 10 : 6)}%` as const;
+
+  return (
+    <View style={styles.grid}>
+      {answers.map((answer) => (
+        <Touchable
+          key={answer.index}
+          aria-label={getCellLabel(answer)}
+          onPress={() => onSelect(answer.index)}
+          style={[styles.target, { width }]}
+        >
+          <View
+            style={[
+              styles.cell,
+              isAnswered(answer) && styles.answeredCell,
+              answer.index === currentIndex && styles.currentCell,
+            ]}
+          >
+            <AppText
+              variant={isAnswered(answer) ? 'secondaryStrong' : 'secondary'}
+              color={isAnswered(answer) ? 'primary' : 'textMuted'}
+              maxScale={1.3}
+              tabular
+            >
+              {answer.index + 1}
+            </AppText>
+            {answer.flagged && (
+              <View style={styles.flag}>
+                <Icon name="flag" size={11} color="warning" />
+              </View>
+            )}
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+function getCellLabel(answer: IndexedAnswer): string {
+  const status = isAnswered(answer) ? 'answered' : 'unanswered';
+  return `Question ${answer.index + 1}, ${status}${answer.flagged ? ', flagged' : ''}`;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  target: { padding: 3 },
+  cell: {
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+  },
+  answeredCell: {
+    backgroundColor: colors.primarySurface,
+    borderColor: colors.primarySurface,
+    borderStyle: 'solid',
+  },
+  currentCell: { borderWidth: 2, borderColor: colors.text, borderStyle: 'solid' },
+  flag: { position: 'absolute', top: 3, right: 4 },
+}));

@@ -1,0 +1,29 @@
+import { Badge } from '@/components/Indicators/Badge';
+import { PassBadge } from '@/components/Indicators/PassBadge';
+import { ListRow } from '@/components/List/ListRow';
+import type { AttemptSummary } from '@/domain/attempts/attempt';
+import { formatDateTime } from '@/domain/text/dateFormatting';
+
+export interface MockHistoryRowProps {
+  /** A submitted mock of any kind. */
+  attempt: AttemptSummary;
+  onPress(): void;
+}
+
+export function MockHistoryRow({ attempt, onPress }: MockHistoryRowProps) {
+  const isUnfinished = attempt.expiredWhileAway && !attempt.passed;
+  return (
+    <ListRow
+      title={`${attempt.score}/${attempt.maxScore}`}
+      subtitle={formatDateTime(attempt.startedAt)}
+      trailing={
+        isUnfinished ? (
+          <Badge label="Expired while away" tone="neutral" />
+        ) : (
+          <PassBadge passed={attempt.passed === true} />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+export const lightColors = {
+  background: '#F5F8F8',
+  surface: '#FFFFFF',
+  surfaceMuted: '#EDF2F1',
+  border: '#DDE5E4',
+  /** The outline of a control, with a contrast of 3:1 against `surface`. */
+  borderStrong: '#7F9290',
+  text: '#10201E',
+  textMuted: '#536563',
+  primary: '#00756B',
+  primarySurface: '#E0F5F2',
+  primaryGradientStart: '#00847A',
+  primaryGradientEnd: '#005F58',
+  onPrimary: '#FFFFFF',
+  success: '#16743A',
+  successSurface: '#E6F6EB',
+  successFill: '#1F9A4D',
+  danger: '#BE2323',
+  dangerSurface: '#FDECEC',
+  warning: '#8A5600',
+  warningSurface: '#FFF3DC',
+  warningFill: '#CF7A00',
+  display: '#101716',
+  displayText: '#FFB627',
+  displayTextMuted: '#B9C8C6',
+  /** Signs and diagrams are drawn for a white ground, in both themes. */
+  pictureSurface: '#FFFFFF',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  background: '#0B1413',
+  surface: '#152120',
+  surfaceMuted: '#20302E',
+  border: '#293938',
+  borderStrong: '#6B7F7C',
+  text: '#EDF5F4',
+  textMuted: '#9DB1AE',
+  primary: '#4FD9CB',
+  primarySurface: '#10332F',
+  primaryGradientStart: '#4FD9CB',
+  primaryGradientEnd: '#22B8A9',
+  onPrimary: '#04211E',
+  success: '#62D68A',
+  successSurface: '#12301D',
+  successFill: '#62D68A',
+  danger: '#FF8F8F',
+  dangerSurface: '#3A1A1A',
+  warning: '#FFC35C',
+  warningSurface: '#35280F',
+  warningFill: '#FFC35C',
+  display: '#000000',
+  displayText: '#FFB627',
+  displayTextMuted: '#B9C8C6',
+  pictureSurface: '#FFFFFF',
+};
+
+export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'neutral';
+
+export const TONE_COLORS: Record<Tone, Record<'text' | 'surface' | 'fill', ColorName>> = {
+  primary: { text: 'primary', surface: 'primarySurface', fill: 'primary' },
+  success: { text: 'success', surface: 'successSurface', fill: 'successFill' },
+  warning: { text: 'warning', surface: 'warningSurface', fill: 'warningFill' },
+  danger: { text: 'danger', surface: 'dangerSurface', fill: 'danger' },
+  neutral: { text: 'textMuted', surface: 'surfaceMuted', fill: 'borderStrong' },
+};

@@ -1,0 +1,70 @@
+import { test } from './fixtures';
+
+test('first use and topic practice', async ({ app, capture }) => {
+  await app.open();
+  await capture('home-first-use');
+  await app.openTab('Theory');
+  await capture('theory-trial');
+  await app.tap(/^Carrying passengers/);
+  await capture('practice-question');
+  await app.answerQuestion({ isCorrect: true });
+  await capture('practice-correct');
+  await app.tap('Next');
+  await app.answerQuestion({ isCorrect: false });
+  await capture('practice-wrong');
+  await app.tap('Finish');
+  await capture('practice-result');
+});
+
+test('picture questions', async ({ app, capture }) => {
+  await app.open('/theory');
+  await app.unlockModules();
+  await app.tap(/^Road and traffic signs/);
+  await capture('practice-picture');
+  await app.tap(/^Enlarge picture/);
+  await capture('practice-picture-enlarged');
+  await app.getSheet('Picture').getByRole('button', { name: 'Close' }).click();
+  while (typeof (await app.getCurrentQuestion()).options[0] === 'string') await app.tap('Next');
+  await capture('practice-picture-options');
+  await app.answerQuestion({ isCorrect: false });
+  await capture('practice-picture-options-marked');
+});
+
+test('theory mock', async ({ app, capture }) => {
+  await app.open('/theory/mock');
+  await capture('mock-start');
+  await app.tap('Start the clock');
+  await app.answerQuestions({ count: 9, correctCount: 7 });
+  await app.page.getByRole('checkbox', { name: 'Flag for review' }).click();
+  await capture('mock-question');
+  await app.tap('Close');
+  await capture('mock-leave');
+  await app.tap('Keep going');
+  await app.tap('Review answers');
+  await capture('mock-grid');
+  await app.tap('Submit test');
+  await capture('mock-unanswered-warning');
+  await app.tap('Submit anyway');
+  await capture('mock-result-fail');
+  await app.tap('Review all');
+  await capture('review-list');
+  await app.tap(/Question 9 · Wrong/);
+  await capture('review-question');
+});
+
+test('a learner with three weeks of progress', async ({ app, capture }) => {
+  await app.open('/theory');
+  await app.unlockModules();
+  await app.loadSampleProgress();
+  await capture('theory-progress');
+  await app.tap(/^Braking systems/);
+  await app.answerQuestions({ count: 3, correctCount: 3 });
+  await app.tap('Close');
+  await app.tap(/^Past mocks/);
+  await capture('past-mocks');
+  await app.tap('Back');
+  await app.openTab('Home');
+  await capture('home-progress');
+  await app.tap(/^Last mock/);
+  await capture('mock-result-pass');
+});

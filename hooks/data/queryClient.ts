@@ -1,0 +1,26 @@
+import { QueryClient } from '@tanstack/react-query';
+
+import type { LaunchState } from '@/services/launch';
+
+/** The first element of the key of every query that a write to progress makes stale. */
+export const PROGRESS_KEY = 'progress';
+export const ACCESS_QUERY_KEY = [PROGRESS_KEY, 'access'];
+
+export function createQueryClient({ storage, access }: LaunchState): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // Queries read the device, so they never wait for a network, and only a write outdates them.
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false, gcTime: 60_000 },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  queryClient.setQueryDefaults(ACCESS_QUERY_KEY, { gcTime: Infinity });
+  queryClient.setQueryData(ACCESS_QUERY_KEY, access);
+  storage.progressDatabase.subscribe(() => void invalidateProgress(queryClient));
+  return queryClient;
+}
+
+export function invalidateProgress(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [PROGRESS_KEY] });
+}

@@ -1,0 +1,78 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useRef, useState } from 'react';
+
+import { usePreferences } from '@/context/PreferencesContext';
+import { useServices } from '@/context/ServicesContext';
+import type { ReadAloud } from '@/domain/speech/readAloud';
+import { convertToSpokenText } from '@/domain/speech/spokenText';
+import type { Voice } from '@/domain/speech/voiceSelection';
+import { findVoice } from '@/services/speech/findVoice';
+
+import { showToast } from '../toasts';
+import { useAppStateChange } from '../useAppStateChange';
+
+const MISSING_VOICE_RECHECK_MS = 30_000;
+
+/** Returns undefined while the search runs, and null where the device has no voice. */
+export function useVoice(): Voice | null | undefined {
+  const { speech } = useServices();
+  const { data } = useQuery({
+    queryKey: ['voice'],
+    queryFn: () => findVoice(speech),
+    staleTime: (query) => (query.state.data ? Infinity : MISSING_VOICE_RECHECK_MS),
+    gcTime: Infinity,
+  });
+  return data;
+}
+
+/**
+ * Reads `segments` in turn. Speech stops when the component unmounts, its screen loses focus, the
+ * app leaves the foreground, or another passage starts.
+ */
+export function useReadAloud(segments: string[]): ReadAloud {
+  const { speech } = useServices();
+  const { speechRate } = usePreferences();
+  const voice = useVoice();
+  const [activeIndex, setActiveIndex] = useState<number | null>(null);
+  const isReadingRef = useRef(false);
+
+  const stop = useCallback(() => {
+    if (isReadingRef.current) speech.stop();
+  }, [speech]);
+
+  useFocusEffect(useCallback(() => stop, [stop]));
+  useAppStateChange((isActive) => {
+    if (!isActive) stop();
+  });
+
+  async function read(selectedVoice: Voice) {
+    speech.stop();
+    isReadingRef.current = true;
+    for (const [index, segment] of segments.entries()) {
+      setActiveIndex(index);
+      const text = convertToSpokenText(segment);
+      const outcome = await speech.speak(text, { voice: selectedVoice, rate: speechRate });
+      if (outcome === 'failed') {
+        showToast('error', "Read-aloud stopped. Check your device's speech settings.");
+      }
+      if (outcome !== 'done') break;
+    }
+    isReadingRef.current = false;
+    setActiveIndex(null);
+  }
+
+  return {
+    availability: getAvailability(voice),
+    activeIndex,
+    toggle() {
+      if (isReadingRef.current) stop();
+      else if (voice) void read(voice);
+    },
+  };
+}
+
+function getAvailability(voice: Voice | null | undefined): ReadAloud['availability'] {
+  if (voice === undefined) return 'checking';
+  return voice ? 'available' : 'unavailable';
+}
