@@ -1,0 +1,12 @@
+export { clampFraction, interpolateValue, isFlashOn } from '../engine/clock';
+export { defineComponent, Group, type Point } from '../engine/nodes';
+export type { Color } from '../engine/palette';
+export type { VideoScript } from '../engine/script';
+export * from './charts';
+export * from './documents';
+export * from './labels';
+export * from './people';
+export * from './scenery';
+export * from './shapes';
+export * from './timeline';
+export * from './vehicles';
