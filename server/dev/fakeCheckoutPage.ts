@@ -5,7 +5,6 @@ import { renderPage } from '../src/pages/renderPage.ts';
 const STYLES = `
   .badge { justify-self: center; padding: 4px 12px; border-radius: 12px; font-size: 0.75rem; font-weight: 600; }
   .price { color: var(--text); font-size: 2.5rem; font-weight: 700; line-height: 1.1; }
-  .alternatives { display: grid; grid-template-columns: repeat(auto-fit, minmax(9rem, 1fr)); gap: 12px; }
   .plain { border: 0; }
 `;
 
@@ -28,10 +27,8 @@ export function renderFakeCheckoutPage({ description, amount, currency }: Checko
       <p class="note">One payment. No subscription.</p>
       <form method="post">
         <button class="button primary" name="outcome" value="paid">Pay</button>
-        <div class="alternatives">
-          <button class="button" name="outcome" value="failed">Decline</button>
-          <button class="button" name="outcome" value="pending">Leave pending</button>
-        </div>
+        <button class="button" name="outcome" value="failed">Decline</button>
+        <button class="button" name="outcome" value="pending">Leave pending</button>
         <button class="button plain" name="outcome" value="cancelled">Cancel</button>
       </form>`,
   });

@@ -70,7 +70,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `nearside_test_${randomBytes(8).toString('hex')}`;
   const url = replaceDatabaseName(getDevDatabaseUrl(), name);
   async function drop(): Promise<void> {
-    await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+    await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${name}`);
   }
 
   await runMaintenanceQuery(`CREATE DATABASE ${name}`);

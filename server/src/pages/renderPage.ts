@@ -7,7 +7,7 @@ const BUS_ICON = `
     <path d="M4 6h48M14 17h38" stroke="#E0F5F2" stroke-width="5" stroke-dasharray="8 2"/>
     <rect x="4" y="14.5" width="7" height="10" fill="#E0F5F2"/>
     <rect x="4" y="10.5" width="16" height="2" rx="1" fill="#FFB627"/>
-    <g fill="#DDE5E4" stroke="#101716" stroke-width="2.5">
+    <g fill="#DDE5E4" stroke="#293938" stroke-width="2.5">
       <circle cx="18" cy="27" r="3.2"/><circle cx="44" cy="27" r="3.2"/>
     </g>
   </svg>`;
