@@ -16,8 +16,8 @@ scenario: >-
   A man's coffee has spilt over his forearm, which is red and blistering. He has a watch on that
   wrist. The bus has stopped outside a café. There's more coffee on the floor by the door.
 
-  A small boy was eating a sweet. He's now clutching his throat, and can't cough or make any sound.
-  His mother is screaming.
+  A boy of about five was eating a sweet. He's now clutching his throat, and can't cough or make any
+  sound. His mother is screaming.
 
   Later, another passenger says that her wrist is a little sore, but that she'd rather go home. The
   car has driven on, untouched.
@@ -50,9 +50,9 @@ questions:
       - Sharp blows between the shoulder blades, leaning him forward
     correctIndex: 3
     explanation: >-
-      When a choking child can't cough, back blows with the heel of the hand come first, checking
-      after each. If they fail, abdominal thrusts are next. The 999 call handler will talk Quentin
-      through it.
+      When a choking child can't cough, give up to five back blows with the heel of the hand,
+      checking after each. If they fail, give up to five abdominal thrusts, which are never used on
+      a baby under one. The 999 call handler will talk Quentin through it.
     optionNotes:
       - He could be dropped, and it's unlikely to work.
       - He can't swallow past a blockage, and it wastes time.
@@ -133,7 +133,7 @@ questions:
       - He can advise her, but can't detain her.
       - That's untrue, and unfair to her.
       - Every injury should be recorded.
-    source: Highway Code rule 286
+    source: Good driving practice
     studyTopicId: customer-service-and-conflict
   - id: a-fall-on-the-coast-road-7
     stem: Do the legal duties that follow an injury accident apply, given that the bus hit nothing?

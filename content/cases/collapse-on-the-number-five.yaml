@@ -20,22 +20,23 @@ scenario: >-
   keeps going over what happened.
 questions:
   - id: collapse-on-the-number-five-1
-    stem: How should Trevor have opened the man's airway?
+    stem: What told Trevor that the man needed CPR?
     options:
-      - By raising the head on a folded coat
-      - By propping the man up against a seat
-      - By pulling the tongue out with his fingers
-      - By lifting the chin forward with his fingers
+      - He had shown signs of pain in his chest
+      - He didn't respond, which is enough by itself
+      - He had no pulse that Trevor could find
+      - He didn't respond or breathe normally
     correctIndex: 3
     explanation: >-
-      In an unconscious person the tongue falls back and blocks the throat, and lifting the chin
-      clears it. Only then can breathing be judged. This man's occasional gasps aren't normal
-      breathing, so Trevor was right to start CPR.
+      Trevor checked for a response, opened the airway by lifting the chin, and then looked at the
+      breathing. Occasional noisy gasps are common just after the heart stops, and are easily
+      mistaken for breathing. Someone who is unresponsive and isn't breathing normally needs CPR at
+      once.
     optionNotes:
-      - That bends the neck forwards and narrows the airway.
-      - His head would drop forwards and block it.
-      - That doesn't hold the airway open, and he could be bitten.
-      - Right. This moves the tongue away from the back of the throat.
+      - Chest pain calls for an ambulance, but not by itself for CPR.
+      - Someone who is unresponsive but breathing normally needs the recovery position.
+      - Trevor didn't feel for one, and shouldn't lose time trying.
+      - Right. Occasional gasps aren't normal breathing.
     source: Highway Code, Annex 7
     studyTopicId: first-aid
   - id: collapse-on-the-number-five-2
@@ -77,11 +78,11 @@ questions:
     source: Highway Code, Annex 7
     studyTopicId: first-aid
   - id: collapse-on-the-number-five-4
-    stem: What should Trevor do as his arms tire?
+    stem: What should Trevor do after the first two minutes of CPR?
     options:
-      - Carry on alone, as the others aren't trained
+      - Carry on alone until the ambulance arrives
       - Show a helper what to do and swap over quickly
-      - Rest for a minute and then start again
+      - Stop and roll the man on to his side
       - Press more lightly so that he can keep going
     correctIndex: 1
     explanation: >-
@@ -89,9 +90,9 @@ questions:
       There are willing people beside him, so they should take turns, with the shortest possible
       pause at each change.
     optionNotes:
-      - His efforts will weaken, and they can copy him.
+      - His arms are tiring, and untrained helpers can copy him.
       - Right. A fresh person keeps the pressure effective.
-      - Blood stops flowing as soon as he stops.
+      - The man still isn't breathing normally, and blood stops flowing when compressions stop.
       - Light pressure doesn't circulate the blood.
     source: Good driving practice
     studyTopicId: first-aid

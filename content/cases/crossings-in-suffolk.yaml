@@ -8,7 +8,7 @@ scenario: >-
   route has four level crossings.
 
   The first has half barriers. Traffic is queuing beyond it, and there's about 8 metres of clear
-  road on the far side. When he does cross, the amber light comes on just after his front wheels
+  road on the far side. As he drives over it, the amber light comes on just after his front wheels
   have passed the white line.
 
   At the second, he stops for the red lights. A train goes by, but the lights keep flashing and the

@@ -13,10 +13,10 @@ scenario: >-
   luggage rack, and the club secretary says he doesn't mind. On the M4, someone feeds a long flag
   out through a roof vent.
 
-  In Cardiff, Rhys turns on to a residential road with street lights and no speed limit signs. A
-  steward shows him to the coach park. After the match, a motorist claims that a can thrown from the
-  coach hit her car, and asks Rhys who he is and who he works for. On the way home, a fan asks to be
-  dropped on the motorway slip road near his house.
+  Across the border in Wales, Rhys turns on to a residential road with street lights and no speed
+  limit signs. A steward shows him to the coach park. After the match, a motorist claims that a can
+  thrown from the coach hit her car, and asks Rhys who he is and who he works for. On the way home,
+  a fan asks to be dropped on the motorway slip road near his house.
 questions:
   - id: cup-tie-in-cardiff-1
     stem: What should Rhys do about the lager?
@@ -83,9 +83,9 @@ questions:
       - Give the club secretary's name, as the hirer
     correctIndex: 1
     explanation: >-
-      A driver must give their name and their employer's to a constable or anyone else with
-      reasonable cause. Possible damage to her car is such a cause. Rhys needn't accept blame, and
-      should report the claim to his operator.
+      A driver must give their name, their employer's name and their licence details to a constable
+      or anyone else with reasonable cause. Possible damage to her car is such a cause. Rhys needn't
+      accept blame, and should report the claim to his operator.
     optionNotes:
       - She needs reasonable cause, not proof.
       - Right. She has reasonable cause to ask.

@@ -73,7 +73,7 @@ questions:
       - Screens are no help to someone who can't see them.
       - Every stop has to be announced.
       - Right. They're a legal requirement on this service.
-    source: PSV (Accessible Information) Regulations 2023, regulation 9 and 12
+    source: PSV (Accessible Information) Regulations 2023, regulations 9 and 12
     studyTopicId: accessibility
   - id: diversion-in-newport-4
     stem: What's the most helpful thing that Megan can do for the woman with the frame?

@@ -22,7 +22,7 @@ questions:
     options:
       - Ask a passenger to stand in the road and wave her out
       - Switch to main beam and pull out very slowly
-      - Open her window and listen, then go without hesitating
+      - Open her window, listen, and go briskly once it's clear
       - Creep halfway across, then stop for a better look
     correctIndex: 2
     explanation: >-

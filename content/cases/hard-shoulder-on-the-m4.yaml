@@ -38,11 +38,11 @@ questions:
     source: Highway Code rule 277
     studyTopicId: breakdowns-fire-and-evacuation
   - id: hard-shoulder-on-the-m4-2
-    stem: Where should the passengers who can walk wait?
+    stem: Where should most of the passengers wait?
     options:
       - On the hard shoulder, sheltering in front of the coach
       - Between the coach and the barrier, out of the wind
-      - Up the bank, behind the barrier and back from the coach
+      - Up the bank behind the barrier, well clear of the coach
       - On board, with their seat belts securely fastened
     correctIndex: 2
     explanation: >-
@@ -60,7 +60,7 @@ questions:
     stem: What should happen to the terrier?
     options:
       - It should be walked along the hard shoulder
-      - It should be let off the lead on the bank
+      - It should be let off the lead, away from the road
       - It should be left in the coach
       - It should be tied to the safety barrier
     correctIndex: 2
@@ -79,9 +79,9 @@ questions:
     stem: What should Nia do about Mr Shah?
     options:
       - Sit him on the bottom step, ready to get out
-      - Have two passengers carry him over the barrier
+      - Have two passengers lift him down the steps and carry him
       - See that he's belted in, and tell the emergency services at once
-      - Keep all the others on board to be with him
+      - Lay him in the gangway, below the level of the windows
     correctIndex: 2
     explanation: >-
       Someone who can't get out and reach a safe place should stay in their seat with the belt on
@@ -91,14 +91,14 @@ questions:
       - He would be unrestrained if the coach were hit.
       - They could all fall, right beside the traffic.
       - Right. They can give the call priority and protect the coach.
-      - That puts 30 people at risk instead of one.
+      - He would be thrown along the floor if the coach were hit.
     source: Highway Code rules 277 and 279
     studyTopicId: accessibility
   - id: hard-shoulder-on-the-m4-5
     stem: How should Nia answer the mechanic?
     options:
-      - Accept the repair only
-      - Accept the triangle only
+      - Accept only his first offer
+      - Accept only his second offer
       - Accept both if he wears a vest
       - Turn down both offers
     correctIndex: 3
@@ -135,17 +135,17 @@ questions:
   - id: hard-shoulder-on-the-m4-7
     stem: How should Nia rejoin the motorway?
     options:
-      - Stay on the hard shoulder as far as the next exit
+      - Phone for a lane closure, as the law requires where she's stopped
       - Wait for a gap, then pull straight out from rest
       - Pull out slowly with her hazard lights still on
-      - Gather speed on the hard shoulder, then merge into a gap
+      - Gather speed first, then signal and merge into a gap
     correctIndex: 3
     explanation: >-
       Lane 1 is moving at about 55 mph, and a loaded coach needs a long run to match that. Nia
       should use the hard shoulder like a slip road, signalling, and watching for debris or stopped
       vehicles ahead.
     optionNotes:
-      - It isn't a running lane.
+      - Phoning first is compulsory in an emergency area, but she's on a hard shoulder.
       - A coach accelerates too slowly for that to be safe.
       - They would hide her indicator, and she would be far too slow.
       - Right. She joins at close to the speed of the traffic.

@@ -7,7 +7,7 @@ scenario: >-
   Malik is the only driver on a night coach from Bristol to Penzance, under the assimilated rules
   and the road transport working time rules. His firm has no agreement extending the night work
   limit. He starts work at 22:00, and by the time he reaches Penzance he'll have worked for 6 hours
-  30 minutes, not counting breaks. His office asks how much cleaning and local driving he could do
+  30 minutes, not counting breaks. His office asks how much cleaning and yard work he could do
   straight afterwards.
 
   On the M5 at 01:30, well within his driving time, he finds himself yawning and can't remember the
@@ -18,7 +18,8 @@ scenario: >-
   to dip. At temporary lights, he waits for two minutes with a car stopped behind him.
 
   At one village stop, he has to leave the coach at the roadside for 15 minutes while it's still
-  dark. The street is lit, with a 30 mph limit, and the only free space is on the right-hand side.
+  dark. The two-way street is lit, with a 30 mph limit, and the only free space is on the right-hand
+  side.
 questions:
   - id: overnight-to-penzance-1
     stem: What's the most extra work that Malik could do after reaching Penzance?

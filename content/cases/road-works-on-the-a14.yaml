@@ -95,9 +95,9 @@ questions:
   - id: road-works-on-the-a14-5
     stem: Why does the start of the contraflow need particular care in a coach?
     options:
-      - The speed limiter stops working in a contraflow
+      - The temporary speed limit ends at the crossover
       - The oncoming traffic has priority at the crossover
-      - The studs there are for cars and not for coaches
+      - Coaches must move to the right-hand lane for it
       - The change of slope can make a tall vehicle sway
     correctIndex: 3
     explanation: >-
@@ -105,9 +105,9 @@ questions:
       it, which can upset its stability and its passengers. Paula should slow down and lengthen her
       gap before she gets there.
     optionNotes:
-      - The limiter is unaffected.
+      - The limit lasts until a sign ends it.
       - Each direction has its own lane.
-      - Temporary studs guide all traffic.
+      - There is no such rule. She follows the signs for her vehicle.
       - Right. It's swerving and tilting at the same time.
     source: Highway Code rule 290
     studyTopicId: speed-limits-and-motorways

@@ -38,7 +38,7 @@ questions:
       - Its purpose is to protect the trains.
       - Right. The track could have been moved without any visible sign.
       - The police must be told as well.
-    source: Network Rail, Prevention of bridge strikes
+    source: "Network Rail, Prevention of bridge strikes: good practice guide"
     studyTopicId: low-bridges
   - id: roof-against-the-girder-2
     stem: How should Wei respond to the van driver's idea?

@@ -116,19 +116,19 @@ questions:
   - id: sharing-with-the-trams-6
     stem: Why should Oscar allow extra stopping distance today?
     options:
-      - The tram wires interfere with anti-lock brakes
+      - Drizzle soaks the brakes and makes them fade
       - Drizzle lowers the air pressure in the brakes
       - Light rain on a long-dry road makes it greasy
-      - Tyres lose their pressure on damp steel rails
+      - A bus will aquaplane on any damp surface
     correctIndex: 2
     explanation: >-
       The first rain after a dry spell mixes with deposits on the road and can be more slippery than
       a downpour. Steel rails add to that. Oscar should brake early, and avoid running along the top
       of them.
     optionNotes:
-      - They have no effect on the brakes.
+      - Fade comes from heat, and it takes deep water to soak the brakes.
       - Rain doesn't affect the air system.
       - Right. Oil and rubber that have built up are lifted but not washed away.
-      - The rails are slippery, but don't deflate tyres.
+      - Aquaplaning needs standing water and speed.
     source: Highway Code rules 237 and 300
     studyTopicId: weather-and-night-driving

@@ -81,7 +81,7 @@ questions:
     stem: Where should the passengers gather?
     options:
       - On the verge, a long way behind the coach
-      - In the lay-by, next to the front door
+      - Beside the coach, on the side away from traffic
       - On the verge, a long way ahead of the coach
       - Across the road, opposite the coach
     correctIndex: 2

@@ -77,7 +77,7 @@ questions:
     source: Highway Code rule 230
     studyTopicId: weather-and-night-driving
   - id: snow-on-the-valleys-road-4
-    stem: If the road is icy, how large might Victor's gap need to be?
+    stem: Going by the Highway Code, what's the most that Victor's gap might need to be on ice?
     options:
       - "4 seconds"
       - "6 seconds"

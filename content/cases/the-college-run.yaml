@@ -8,11 +8,10 @@ scenario: >-
   domestic rules. The passengers are aged 11 to 18. His double-decker has a cab warning buzzer for
   the emergency exit.
 
-  This morning he started driving at 06:45, and his duty keeps him at the controls without a pause
-  until he takes a break. Halfway to Winchester, the buzzer sounds while the bus is doing 40 mph,
-  and he hears laughter from the back. At the school, he sees in his mirror that pupils are about to
-  cross the road from just in front of the bus. A car is coming up behind, and a pupil looks to him
-  for a signal.
+  This morning he started driving at 06:45, and his duty card shows no pause before his break.
+  Halfway to Winchester, the buzzer sounds while the bus is doing 40 mph, and he hears laughter from
+  the back. At the school, he sees in his mirror that pupils are about to cross the road from just
+  in front of the bus. A car is coming up behind, and a pupil looks to him for a signal.
 
   On the afternoon trip, a quiet 12-year-old stays behind. She says that an older student has been
   hurting her and taking her money, and begs him not to tell anyone. Later, a 15-year-old sends him
@@ -76,7 +75,7 @@ questions:
     source: Good driving practice
     studyTopicId: children-and-seat-belts
   - id: the-college-run-4
-    stem: If Stefan goes on driving without a pause, when must he start his break?
+    stem: If Stefan had driven with no pause at all this morning, what's the latest that his break could have started?
     options:
       - "10:45"
       - "11:15"

@@ -13,7 +13,7 @@ scenario: >-
   lift her down, chair and all. Another complains loudly about the delay and says that people like
   her should use taxis.
 
-  Once she's safely off, Vikram finds that the ramp won't go all the way back in by either method.
+  Once she's safely off, Vikram finds that the ramp won't go all the way back in, whatever he tries.
   About 20 cm is left sticking out from the side of the bus. There are 14 passengers still on board,
   and the depot is two miles away.
 questions:

@@ -126,8 +126,8 @@ questions:
     correctIndex: 2
     explanation: >-
       The seizure lasted two minutes, inside the five in her plan, and she's breathing normally. Joy
-      should stay beside her and keep her airway clear. They should call 999 if another starts or
-      she doesn't recover as usual.
+      should stay beside her and keep her airway clear, with her on her side if that can be done
+      safely. They should call 999 if another starts or she doesn't recover as usual.
     optionNotes:
       - She's breathing normally, so compressions would harm her.
       - The school must know in case she has another.

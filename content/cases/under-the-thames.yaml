@@ -8,7 +8,7 @@ scenario: >-
   bright day, and she's wearing sunglasses. Signs advise drivers to listen to a radio frequency.
 
   Inside, traffic is flowing at 40 mph, and then slows to a halt. After several minutes, nothing has
-  moved. A car driver in front starts trying to turn round.
+  moved.
 
   Then Precious sees thick smoke from a lorry about 150 metres ahead, spreading along the roof
   towards her. Loudspeakers tell everyone to leave their vehicles. Green signs on the wall show an
@@ -16,7 +16,8 @@ scenario: >-
   700 metres back.
 
   Her passengers include a blind man travelling alone. Some people say that they would rather stay
-  in the coach with the air conditioning on. Her mobile phone has no signal.
+  in the coach with the air conditioning on. Her mobile phone has no signal, and the coach has no
+  two-way radio. There's an emergency telephone at each exit.
 questions:
   - id: under-the-thames-1
     stem: What should Precious do before she enters the tunnel?
@@ -38,22 +39,22 @@ questions:
     source: Good driving practice
     studyTopicId: weather-and-night-driving
   - id: under-the-thames-2
-    stem: What's the smallest gap that Precious should leave while the traffic is flowing?
+    stem: A vehicle covers about 4.5 metres a second for each 10 mph. What's the smallest gap that Precious should leave while the traffic is flowing?
     options:
-      - "1 second"
-      - "2 seconds"
-      - "3 seconds"
-      - "4 seconds"
+      - "18 metres"
+      - "36 metres"
+      - "54 metres"
+      - "72 metres"
     correctIndex: 3
     explanation: >-
-      In a tunnel there's nowhere to swerve, and even a minor collision can trap hundreds of people.
-      The Highway Code tells drivers of large vehicles to allow four seconds, twice the gap for a
-      car.
+      The Highway Code tells drivers of large vehicles to allow a four-second gap in a tunnel, where
+      there's nowhere to swerve. At 40 mph the coach covers 4 x 4.5 = 18 metres each second, so the
+      gap is 4 x 18 = 72 metres.
     optionNotes:
-      - That's barely enough time to react.
-      - That's the minimum for a car.
-      - This is still short of the advice for large vehicles.
-      - Right. This is the gap advised for a large vehicle in a tunnel.
+      - That's 1 second, barely enough time to react.
+      - That's 2 seconds, the minimum for a car.
+      - That's 3 seconds, still short of the advice for large vehicles.
+      - Right. That's 4 seconds at 40 mph.
     source: Highway Code rule 126
     studyTopicId: speed-limits-and-motorways
   - id: under-the-thames-3
@@ -75,22 +76,22 @@ questions:
     source: Highway Code rule 126
     studyTopicId: breakdowns-fire-and-evacuation
   - id: under-the-thames-4
-    stem: Should Precious try to turn or reverse, like the car driver?
+    stem: How should Precious let the emergency services know about her passengers?
     options:
-      - No, not unless a passenger gets out to guide her
-      - Yes, as long as she does it slowly with hazard lights on
-      - No, not unless the police or tunnel staff direct it
-      - Yes, as a coach full of people should have priority
+      - By calling 999 on her mobile phone straight away
+      - By asking her depot over the radio to pass it on
+      - By using one of the tunnel's own telephones
+      - By waiting at the coach until the first crew arrives
     correctIndex: 2
     explanation: >-
-      A coach can't turn in a tunnel, and reversing 700 metres through queuing traffic is
-      impossible. Trying would wedge it across the route that the fire service and people on foot
-      will need.
+      With no mobile signal and no two-way radio, the emergency telephone is her only link. She
+      should use it once her passengers are out of the smoke's way, and say how many there are and
+      whether anyone is missing.
     optionNotes:
-      - A guide wouldn't make room for a coach to turn.
-      - There's traffic and there may be people on foot behind.
-      - Right. She could block the tunnel for everyone, including rescuers.
-      - There's no such priority, and no room.
+      - Her phone has no signal in the tunnel.
+      - The coach has no two-way radio. The signed frequency is only for listening.
+      - Right. It works underground and reaches the control room.
+      - The smoke could reach her long before they do.
     source: Good driving practice
     studyTopicId: breakdowns-fire-and-evacuation
   - id: under-the-thames-5
@@ -99,7 +100,7 @@ questions:
       - To the exit 100 metres ahead
       - Back to the tunnel entrance
       - To the exit 50 metres behind
-      - Nowhere, as the coach is sealed
+      - On to the far end of the tunnel
     correctIndex: 2
     explanation: >-
       Smoke is the main killer in a tunnel fire, and it travels faster than a group can walk. The
@@ -109,16 +110,16 @@ questions:
       - That means walking towards the fire.
       - Smoke could overtake them long before 700 metres.
       - Right. It's the closest, and away from the smoke.
-      - A coach isn't smoke-proof, and they've been told to leave.
+      - That means passing the fire and walking through the smoke.
     source: Good driving practice
     studyTopicId: breakdowns-fire-and-evacuation
   - id: under-the-thames-6
-    stem: How should Precious help the blind passenger?
+    stem: How should Precious help the man who is travelling alone?
     options:
       - Ask him to stay seated until the firefighters come
-      - Pull him along quickly without stopping to explain
+      - Point out the green signs so that he can follow them
       - Tell him what's happening and pair him with a guide
-      - Tell him to follow the sound of the other passengers
+      - Write down the loudspeakers' message for him
     correctIndex: 2
     explanation: >-
       He can't see the smoke or the exit signs, and has no companion. A few clear words and a named
@@ -126,9 +127,9 @@ questions:
       empty.
     optionNotes:
       - The smoke may arrive first.
-      - Being grabbed without a word causes fear and falls.
+      - He's blind, so the signs are no help to him.
       - Right. He then has the same information as everyone else, and an arm to take.
-      - Alarms and fans will drown it out.
+      - He can hear the message. What he can't do is see the way out.
     source: PSV Conduct Regulations 1990, regulation 5(1)
     studyTopicId: accessibility
   - id: under-the-thames-7
