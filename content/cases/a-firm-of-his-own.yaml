@@ -8,9 +8,10 @@ scenario: >-
   own. He'll buy two 53-seat coaches, and work only in Great Britain. Passenger transport will be
   his whole business. He holds Driver CPC, but no management qualification.
 
-  He expects three kinds of work: a school contract that the county council has put out to tender,
-  private hires, and day trips for which he'll sell seats. His first enquiry is from a social club,
-  which says that no licence will be needed if its members just pay for the diesel and his time.
+  He expects three kinds of work: a fixed-price school contract that the county council has put out
+  to tender, private hires, and day trips for which he'll sell seats. His first enquiry is from a
+  social club, which says that no licence will be needed if its members just pay for the diesel and
+  his time.
 
   He's costing a 180-mile hire. Fuel, tyres and maintenance come to 90p a mile. The driver will cost
   £150 for the day, and insurance, finance and the yard work out at £120 for each working day. A
@@ -112,7 +113,7 @@ questions:
     source: Good driving practice
     studyTopicId: operator-licensing
   - id: a-firm-of-his-own-6
-    stem: Who could take away Dominic's licence if he cut back on inspections?
+    stem: Who could take away Dominic's operator's licence if he cut back on inspections?
     options:
       - The county council
       - The traffic commissioner

@@ -7,10 +7,10 @@ scenario: >-
   Bethan is taking a works party from Nottingham to York races under the assimilated rules. She has
   already taken three reduced daily rests since her last weekly rest.
 
-  She starts work at 07:30 and reaches the racecourse at 11:00. She sweeps out the coach until
-  11:30. From then until 16:30 she's completely free, and goes to visit her sister. The party is
-  having dinner on the way home, but no other stop will last more than 2 hours. The organiser wants
-  to know how late the day can run.
+  She starts work at 07:30 and reaches the racecourse at 11:00, with no break on the way. She sweeps
+  out the coach until 11:30. From then until 16:30 she's completely free, and goes to visit her
+  sister. The party is having dinner on the way home, but no other stop will last more than 2 hours.
+  The organiser wants to know how late the day can run.
 
   Her colleague Declan has the second coach. He has been told to stay with it all afternoon and be
   ready to move whenever the stewards ask, which could be at any moment.
@@ -76,41 +76,42 @@ questions:
     source: Road Transport (Working Time) Regulations 2005, regulation 2
     studyTopicId: working-time
   - id: a-long-day-at-york-races-4
-    stem: When does Bethan's free time at York begin for her records?
+    stem: How much working time has Bethan done by 16:30?
     options:
-      - When the last passenger is off
-      - When she arrives at her sister's
-      - When she has finished sweeping
-      - When she switches off the engine
-    correctIndex: 2
+      - 3 hours 30 minutes
+      - 4 hours
+      - 8 hours 15 minutes
+      - 9 hours
+    correctIndex: 1
     explanation: >-
-      Rest is time that a driver can use as she pleases. Bethan's half hour of cleaning is other
-      work, so she should select that mode at 11:00 and change to rest at 11:30.
+      From 07:30 to 11:00 is 3 hours 30 minutes, and sweeping the coach adds 30 minutes, making 4
+      hours. Cleaning is work just as driving is. The afternoon, which she can use as she pleases,
+      isn't working time.
     optionNotes:
-      - She still has work to do then.
-      - She's free as soon as she can choose what to do.
-      - Right. Cleaning is work.
-      - Work can continue with the engine off.
-    source: Regulation 561/2006, article 4
-    studyTopicId: tachographs
+      - This leaves out the sweeping, which is work.
+      - Right. Her work runs from 07:30 to 11:30.
+      - This takes only a 45-minute break off the time since she started.
+      - This is the whole time since she started, including her free afternoon.
+    source: Road Transport (Working Time) Regulations 2005, regulation 2
+    studyTopicId: working-time
   - id: a-long-day-at-york-races-5
-    stem: How should Bethan get out of her space?
+    stem: What would have done most to avoid the risk that Bethan faces at 16:30?
     options:
-      - After walking round to check, then reversing briskly
-      - With her hazard lights on, trusting people to stop and keep clear
-      - With a steward guiding her, stopping if she loses sight of him
-      - By watching only the reversing camera
+      - Checking in the morning that her reversing alarm was working
+      - Choosing a space closer to the racecourse gates
+      - Backing into the space on arrival, while it was quiet
+      - Asking the back row of passengers to keep a lookout
     correctIndex: 2
     explanation: >-
-      There's a large blind area behind a coach, and the crowd keeps changing. Bethan should get a
-      reliable person to guide her, agree the signals, and move at a crawl while still using all her
-      mirrors.
+      There's a large blind area behind a coach, and by late afternoon people are walking through
+      it. Reversing in at a quiet time would have let Bethan drive out forwards with a clear view.
+      As it is, she needs someone reliable to guide her.
     optionNotes:
-      - Someone can step behind the coach after her check.
-      - People who have been drinking may not notice or react.
-      - Right. He can watch the area that she can't see.
-      - A camera doesn't show the sides or the swing of the front.
-    source: Highway Code rule 202
+      - People in a noisy crowd may not notice an alarm or react to it.
+      - She would still have to reverse, and among even more people.
+      - Right. She could then have driven out forwards.
+      - They can't see close behind the coach, or warn her in time.
+    source: Good driving practice
     studyTopicId: blind-spots-and-parking
   - id: a-long-day-at-york-races-6
     stem: What should Bethan do about the man on the steps?

@@ -14,7 +14,8 @@ scenario: >-
 
   Whatever doesn't go in the trailer can be secured in the minibus's luggage compartment, within its
   own limits. A walker starts putting the boxes at the very back of the trailer. The route follows
-  the A9, where the draught from a passing lorry could unsettle the trailer.
+  the A9, where the draught from a passing lorry could unsettle the trailer. Its first stretch has a
+  central reservation, and signs for the national speed limit.
 questions:
   - id: minibus-and-trailer-to-aviemore-1
     stem: Which trailer does Jade's licence allow her to tow?
@@ -36,22 +37,22 @@ questions:
     source: GOV.UK, Driving licence categories
     studyTopicId: documents-and-licences
   - id: minibus-and-trailer-to-aviemore-2
-    stem: What would the small trailer weigh with all of the luggage in it?
+    stem: Leaving Jade's licence aside, could one trailer carry all of the luggage?
     options:
-      - '492 kg'
-      - '530 kg'
-      - '542 kg'
-      - '782 kg'
+      - Either could, with at least 258 kg to spare
+      - Either could, with at least 208 kg to spare
+      - Neither could, as the large one would be 192 kg over
+      - The large one could, but the small one would be 32 kg over
     correctIndex: 3
     explanation: >-
-      The rucksacks weigh 14 times 18, or 252 kg, and the boxes 6 times 40, or 240 kg. With the
-      trailer's own 290 kg, the total is 782 kg. That's 32 kg too much, so something must travel in
-      the minibus.
+      The rucksacks weigh 14 times 18, or 252 kg, and the boxes 6 times 40, or 240 kg, making 492
+      kg. The small trailer would then weigh 782 kg, which is 32 kg over its 750 kg. The large one
+      would weigh 942 kg, well within its 1,300 kg.
     optionNotes:
-      - This is the luggage without the trailer.
-      - This leaves out the rucksacks.
-      - This leaves out the boxes.
-      - Right. That is over its maximum.
+      - This takes the luggage from 750 kg, but leaves out the small trailer's own weight.
+      - This leaves out the 240 kg of boxes.
+      - This compares the large trailer's 942 kg with the small one's limit.
+      - Right. A trailer's own weight counts towards its maximum.
     source: Good driving practice
     studyTopicId: weights-and-dimensions
   - id: minibus-and-trailer-to-aviemore-3
@@ -112,17 +113,17 @@ questions:
     source: Good driving practice
     studyTopicId: walkaround-checks
   - id: minibus-and-trailer-to-aviemore-6
-    stem: What's Jade's limit on a dual carriageway stretch of the A9, where the national speed limit applies?
+    stem: What's Jade's speed limit on the first stretch of the A9?
     options:
-      - '40 mph'
-      - '50 mph'
-      - '60 mph'
-      - '70 mph'
+      - 40 mph
+      - 50 mph
+      - 60 mph
+      - 70 mph
     correctIndex: 2
     explanation: >-
-      The national limit for a minibus on a dual carriageway is 60 mph, dropping to 50 mph on a
-      single carriageway. The A9 switches between the two, so Jade needs to notice where each
-      central reservation ends.
+      A central reservation makes this stretch a dual carriageway, where the national limit for a
+      minibus is 60 mph. It drops to 50 mph on a single carriageway. The A9 switches between the
+      two, so Jade needs to notice where each central reservation ends.
     optionNotes:
       - No national limit for minibuses is this low.
       - This is her limit on the single carriageway stretches.

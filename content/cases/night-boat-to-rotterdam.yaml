@@ -58,26 +58,26 @@ questions:
   - id: night-boat-to-rotterdam-3
     stem: If she isn't disturbed again after boarding, when is Lorna's regular daily rest complete?
     options:
-      - '04:25'
       - '06:00'
       - '06:25'
+      - '07:00'
       - '07:25'
-    correctIndex: 2
+    correctIndex: 1
     explanation: >-
       She needs 11 hours of actual rest. She had 1 hour from 19:00 to 20:00, and resumed at 20:25.
       The remaining 10 hours take her to 06:25. The interruption doesn't cancel the first hour, but
       doesn't count as rest.
     optionNotes:
-      - This gives 9 hours, but an interrupted rest has to be a regular one.
       - This counts the 25 minutes of boarding as rest.
       - Right. She has then rested for 11 hours in all.
+      - This counts 12 hours from 19:00, but 12 is the total for a split rest.
       - This leaves out the hour of rest before she boarded.
     source: "GOV.UK, Drivers' hours: assimilated and AETR rules"
     studyTopicId: assimilated-rest
   - id: night-boat-to-rotterdam-4
     stem: Why does the return booking need changing?
     options:
-      - She needs a cabin before the crossing can count as a break
+      - She needs a cabin to herself on every sailing
       - She needs a bunk or couchette for an interrupted rest
       - She needs a second driver if she has no cabin
       - She needs to stay with the coach to guard it at sea
@@ -87,7 +87,7 @@ questions:
       having somewhere to lie down and sleep. With only a reclining seat, Lorna couldn't rest in the
       same way as on the outward crossing.
     optionNotes:
-      - A break doesn't need a bed.
+      - A bunk in a shared cabin would do.
       - Right. A seat doesn't meet the condition.
       - Another driver wouldn't make her own rest valid.
       - Vehicle decks are closed during the crossing.

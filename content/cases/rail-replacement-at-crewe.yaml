@@ -103,9 +103,9 @@ questions:
       - Check its papers before deciding to carry it
     correctIndex: 2
     explanation: >-
-      A company's rule about pets doesn't apply to a guide dog. Joanna should speak to the woman
-      directly, ask what help she'd like, and find her a seat with floor space where the dog can lie
-      safely.
+      Another passenger's objection is no reason to refuse a guide dog. Joanna should speak to the
+      woman directly, ask what help she'd like, and find her a seat with floor space where the dog
+      can lie safely.
     optionNotes:
       - Other passengers have no say in this.
       - That would treat her worse because of her disability.

@@ -93,21 +93,21 @@ questions:
     source: Good driving practice
     studyTopicId: walkaround-checks
   - id: run-in-at-the-walsall-depot-5
-    stem: Why is the cleaner's slip worth reporting?
+    stem: How should what happened to the cleaner be dealt with?
     options:
-      - It proves that he was being careless
-      - He can't be paid for the shift otherwise
-      - The police must be told of every slip at work
-      - The next person may not be so lucky
+      - Recorded as an injury, in case he claims later
+      - Left unreported, since he laughed it off
+      - Left to him, as only he is allowed to report it
+      - Reported as a near miss, so the cause is found
     correctIndex: 3
     explanation: >-
       A near miss has the same causes as an accident, without the injury. Reporting it lets the firm
       find out why fuel is being spilt, before someone is hurt and it faces lost time, claims and a
       colleague in pain.
     optionNotes:
-      - The aim is to find the cause, not to blame him.
-      - Reporting has nothing to do with his pay.
-      - They have no part in this.
+      - He wasn't hurt, and the record should say what really happened.
+      - The next person may fall.
+      - Anyone who sees a danger at work can report it.
       - Right. A near miss shows where an injury is waiting to happen.
     source: Good driving practice
     studyTopicId: luggage-and-manual-handling

@@ -14,8 +14,8 @@ scenario: >-
   nuts.
 
   Inside, the emergency door opens from the saloon, but she can't get at it from outside because of
-  the wall. Yesterday's driver signed a nil-defect report. The foreman is busy, and asks her just to
-  tell him about anything she finds when she passes the office.
+  the wall. Yesterday's driver signed a nil-defect report. The coach has stood all night, and its
+  engine is off.
 questions:
   - id: six-oclock-in-the-yard-1
     stem: Is the tread on the nearside front tyre legal?
@@ -113,21 +113,21 @@ questions:
     source: GOV.UK, Bus or coach daily walkaround checks
     studyTopicId: walkaround-checks
   - id: six-oclock-in-the-yard-6
-    stem: Is the foreman's way of reporting good enough?
+    stem: What's the main danger to Fiona herself while she looks at the wheels?
     options:
-      - Yes, if a colleague is there as a witness
-      - Yes, if he promises to deal with them today
-      - No, she should send the defects to DVSA
-      - No, she should put the defects in writing
+      - Being burnt by a hot brake
+      - Breathing in exhaust fumes
+      - Getting a shock from the wiring
+      - Being hit by another vehicle
     correctIndex: 3
     explanation: >-
-      A spoken report is easily forgotten, and the next driver would know nothing of it. Fiona
-      should record the vehicle, the date and each defect on the firm's form or app, as well as
-      telling the foreman.
+      Other vehicles are moving about the yard, and someone crouching beside a wheel is easy to
+      miss. Fiona should wear high-visibility clothing, look before she steps round a corner of the
+      coach, and keep out of gaps where she could be trapped.
     optionNotes:
-      - A witness is no substitute for a report.
-      - A promise leaves no record.
-      - Defects are reported to the operator.
-      - Right. That creates a record of the faults and their repair.
-    source: GOV.UK, Bus or coach daily walkaround checks
+      - The coach has stood all night, so its brakes are cold.
+      - The engine is off, and she's in the open air.
+      - Looking at the wheels doesn't involve touching any wiring.
+      - Right. She's low down, with her attention on the coach.
+    source: Good driving practice
     studyTopicId: walkaround-checks

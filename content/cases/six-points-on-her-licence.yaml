@@ -18,22 +18,22 @@ scenario: >-
   thinking about Monday. A passer-by tells her to leave a note and forget about it.
 questions:
   - id: six-points-on-her-licence-1
-    stem: Was Grace's use of the phone on Monday an offence?
+    stem: Why was Grace reported on Monday, when her phone was in flight mode?
     options:
-      - No, as it couldn't send or receive anything
-      - Yes, as she was holding it while driving
-      - No, as the bus was stationary at the time
-      - Yes, but only because passengers were aboard
+      - Flight mode is an excuse only when no passengers are aboard
+      - Using a phone in the hand is banned for any everyday purpose
+      - Stored documents may be read only with the parking brake on
+      - Bus drivers are banned from having a phone in the cab
     correctIndex: 1
     explanation: >-
       The ban covers holding and using a phone for any purpose, including reading something stored
       on it. It applies while waiting at lights. Grace should have looked at her duty card when
       safely parked.
     optionNotes:
-      - Flight mode makes no difference.
-      - Right. Any hand-held use counts, even offline in a queue.
-      - Waiting at lights is still driving.
       - It would be an offence in an empty bus too.
+      - Right. Hand-held use counts even offline and in a queue.
+      - Waiting at lights is still driving, whichever brake is on.
+      - The law bans using it in the hand, not carrying it.
     source: Highway Code rule 149
     studyTopicId: fatigue-alcohol-and-drugs
   - id: six-points-on-her-licence-2

@@ -16,8 +16,7 @@ scenario: >-
   Tomorrow she has an ordinary duty, with unbroken driving from 07:10. She worked on all seven days
   of last week, and the draft rota shows all seven this week too, with no gap longer than 16 hours.
 
-  At one stop today, a cyclist is coming up on her offside as she signals to pull out. Later, a
-  woman boards with a toddler and heavy shopping.
+  At one stop today, a cyclist is coming up on her offside as she signals to pull out.
 questions:
   - id: straight-through-in-dundee-1
     stem: How much more time off driving must control find for Davina before 15:00?
@@ -113,21 +112,21 @@ questions:
     source: Highway Code rule 103
     studyTopicId: vulnerable-road-users
   - id: straight-through-in-dundee-6
-    stem: Davina is behind time when the woman boards. When should she move off?
+    stem: If Davina gets just enough time off driving before 15:00, what's the most driving that she could do later today?
     options:
-      - Once the woman is safely behind the cab
-      - Once she has called out to hold tight
-      - Once the woman and the toddler are seated
-      - Once the doors are shut and the mirrors are checked
-    correctIndex: 2
+      - 1 hour 15 minutes
+      - 1 hour 30 minutes
+      - 2 hours 5 minutes
+      - 2 hours 15 minutes
+    correctIndex: 3
     explanation: >-
-      Many injuries on buses are falls as the vehicle pulls away. A woman carrying shopping and
-      guiding a toddler can't steady herself, so Davina should give them the few seconds that they
-      need to sit down.
+      The duty lasts 8 hours 30 minutes, and 45 minutes of it must be spent not driving, so she'll
+      have driven for 7 hours 45 minutes. The domestic limit is 10 hours in a working day, which
+      leaves 2 hours 15 minutes.
     optionNotes:
-      - She could still fall in the gangway.
-      - A warning is no use to someone with full hands.
-      - Right. Neither has a free hand to hold on with.
-      - That protects people outside, but not these two.
-    source: PSV Conduct Regulations 1990, regulation 5
-    studyTopicId: passenger-safety-and-comfort
+      - This uses the 9-hour limit from the assimilated rules.
+      - This counts her layovers as driving, but she switches off and leaves the cab.
+      - This takes off only 35 minutes of layovers, without the time that control finds.
+      - Right. That brings her driving to 10 hours.
+    source: Transport Act 1968, section 96
+    studyTopicId: domestic-hours

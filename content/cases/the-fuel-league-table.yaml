@@ -20,16 +20,16 @@ questions:
   - id: the-fuel-league-table-1
     stem: What was Deepa's fuel consumption last month?
     options:
-      - '26 litres per 100 km'
-      - '34 litres per 100 km'
-      - '37 litres per 100 km'
-      - '38 litres per 100 km'
+      - 26 litres per 100 km
+      - 34 litres per 100 km
+      - 37 litres per 100 km
+      - 38 litres per 100 km
     correctIndex: 3
     explanation: >-
       Her 3,000 km is 30 lots of 100 km. Dividing 1,140 litres by 30 gives 38 litres per 100 km.
       Fuel burnt while standing still is part of that figure, since it came from the same tank.
     optionNotes:
-      - This comes from dividing the distance by the fuel.
+      - Dividing the distance by the fuel gives 2.6 km a litre, which is a different measure.
       - This is the best driver's figure.
       - This leaves out the fuel that she used while idling.
       - Right. She used 1,140 litres over 30 lots of 100 km.

@@ -97,17 +97,17 @@ questions:
     stem: Why should Grant turn down the bonus?
     options:
       - It hasn't been checked by DVSA
-      - It isn't shared with the guide
+      - It hasn't been written into his contract
       - It would count as extra working time
       - It rewards him for hurrying
     correctIndex: 3
     explanation: >-
-      Payments linked to distance or speed are banned where they endanger road safety or encourage
-      drivers to break the rules. A bonus for beating journey times tempts Grant to speed and cut
-      breaks, so he should refer it to his operator.
+      An operator may not link pay to distance or speed in a way that endangers road safety, and a
+      tour company's schedules must respect the hours rules. A bonus for beating journey times
+      tempts Grant to speed and cut breaks, whoever pays it, so he should refer it to his operator.
     optionNotes:
       - DVSA doesn't approve pay schemes.
-      - Sharing it wouldn't remove the danger.
+      - Putting it in a contract wouldn't remove the danger.
       - Working time measures hours, not money.
       - Right. Pay must not encourage unsafe driving or breaches.
     source: Regulation 561/2006, article 10
@@ -153,7 +153,7 @@ questions:
   - id: the-grand-tour-of-britain-8
     stem: What must the guests be told about the seat belts?
     options:
-      - That Grant will be fined if they don't
+      - That Grant is fined for anyone not wearing one
       - That they're needed only on motorways
       - That they're required to wear them
       - That visitors to the UK may choose

@@ -136,7 +136,7 @@ questions:
     options:
       - Eating a bigger dinner before work
       - Sleeping for a few hours that afternoon
-      - Driving faster to finish sooner
+      - Going to bed earlier the night before
       - Taking her colleague's advice from the start
     correctIndex: 1
     explanation: >-
@@ -146,7 +146,7 @@ questions:
     optionNotes:
       - That would add to the drowsiness.
       - Right. It would have shortened her time awake.
-      - It saves little time and makes any crash worse.
+      - She would still have been awake since 06:00.
       - Noise and stimulants only mask tiredness.
     source: Highway Code rule 91
     studyTopicId: fatigue-alcohol-and-drugs

@@ -59,7 +59,7 @@ questions:
     stem: Why does Harjit's habit with the passes matter?
     options:
       - The pensioners aren't insured unless they're scanned
-      - The tachograph needs a passenger count
+      - The pensioners can be fined for travelling unrecorded
       - The passes stop working if they aren't used regularly
       - The company is paid only for journeys that it records
     correctIndex: 3
@@ -69,7 +69,7 @@ questions:
       could put it at risk.
     optionNotes:
       - Insurance covers passengers either way.
-      - A tachograph doesn't count passengers.
+      - They hold valid passes, and he has waved them on.
       - They last until their expiry date.
       - Right. Each missed scan is lost income.
     source: Good driving practice
