@@ -19,6 +19,12 @@ export function measureText(text: string, size: number, weight = 700): number {
   return measuringContext.measureText(text).width;
 }
 
+/** Prefers a break at the end of a sentence, and avoids one between a number and its unit. */
+function getBreakPenalty(word: string, nextWord: string): number {
+  if (/[.:?]$/.test(word)) return 0.7;
+  return /\d$/.test(word) && /^(hour|minute|day|degree|metre|centimetre)/.test(nextWord) ? 1.3 : 1;
+}
+
 /** Returns one line, or the two most even lines. Throws if two lines exceed `maxWidth`. */
 export function wrapText(text: string, size: number, weight: number, maxWidth: number): string[] {
   if (measureText(text, size, weight) <= maxWidth) return [text];
@@ -27,8 +33,7 @@ export function wrapText(text: string, size: number, weight: number, maxWidth: n
     .map((word, index) => {
       const lines = [words.slice(0, index + 1).join(' '), words.slice(index + 1).join(' ')];
       const width = Math.max(...lines.map((line) => measureText(line, size, weight)));
-      // A break at the end of a sentence is preferred to a slightly more even one.
-      return { lines, width, cost: /[.:?]$/.test(word) ? width * 0.7 : width };
+      return { lines, width, cost: width * getBreakPenalty(word, words[index + 1] ?? '') };
     })
     .filter((split) => split.width <= maxWidth)
     .sort((first, second) => first.cost - second.cost);

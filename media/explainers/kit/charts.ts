@@ -107,7 +107,7 @@ export const BarChart = defineComponent<BarChartProps>(
         return [
           Rect(centerX - pitch * 0.38, -height, pitch * 0.76, height, color, 10),
           height > 60 &&
-            Text(`${Math.round(value * growth)}`, centerX, -36, {
+            Text(`${growth < 1 ? Math.floor(value * growth) : value}`, centerX, -36, {
               size: 44,
               color: color === 'amber' ? 'ink' : 'white',
             }),

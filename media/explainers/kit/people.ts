@@ -66,7 +66,7 @@ export const POSES = {
     ...STANDING,
     arms: [
       [-8, 0],
-      [50, 205],
+      [72, 216],
     ],
   },
   seated: {
@@ -180,7 +180,8 @@ export const Person = defineComponent<PersonProps>(
           Rect(-15, -93, 32, 4, 'white'),
         ],
       ]),
-      Arm(arms[1]),
+      pose === POSES.phoning && Group({ y: -164, rotation: -24 }, Rect(-5, -12, 10, 25, 'ink', 3)),
+    Arm(arms[1]),
     ];
   },
 );

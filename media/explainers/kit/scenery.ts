@@ -76,7 +76,7 @@ export const BorderPost = defineComponent<{ opening?: number }>(({ opening = 0 }
 
 export const Ferry = defineComponent(() => [
   Rect(20, -150, 40, 50, 'red', 4),
-  Rect(-80, -112, 180, 40, { fill: 'white', stroke: 'steel', lineWidth: 3 }, 8),
+  Rect(-116, -112, 226, 40, { fill: 'white', stroke: 'steel', lineWidth: 3 }, 8),
   Rect(-130, -78, 250, 44, { fill: 'white', stroke: 'steel', lineWidth: 3 }, 8),
   Repeat(7, (index) => Rect(-112 + index * 32, -66, 20, 14, 'sky', 3)),
   Shape('M-160 -40H180L140 14H-150Z', 'navy'),

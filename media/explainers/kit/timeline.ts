@@ -6,19 +6,19 @@ import { Dimension } from './labels';
 import { getRectPath, Icon, Line, Rect, Stroke, Text, type IconName } from './shapes';
 import { BusSide, CoachSide } from './vehicles';
 
-const ACTIVITIES = {
+export const ACTIVITIES = {
   driving: { color: 'teal', icon: 'mdiSteering' },
   work: { color: 'plum', icon: 'mdiClipboardCheck' },
   duty: { color: 'tealBright', icon: 'mdiBus' },
   break: { color: 'amber', icon: 'mdiCoffee' },
   rest: { color: 'navy', icon: 'mdiBed' },
   waiting: { color: 'steel', icon: 'mdiTimerSand' },
-  owed: { color: 'red', icon: 'mdiBed' },
+  weeklyRest: { color: 'blue', icon: 'mdiHome' },
 } satisfies Record<string, { color: Color; icon: IconName }>;
 
 export type Segment = readonly [activity: keyof typeof ACTIVITIES, length: number, label?: string];
 
-interface TimelineProps {
+export interface TimelineProps {
   segments: Segment[];
   /** The fraction of the segments' total length that is filled. */
   progress: number;
@@ -113,24 +113,3 @@ export const Timeline = defineComponent<TimelineProps>(
     ];
   },
 );
-
-export function formatDuration(hours: number): string {
-  const minutes = Math.round(hours * 4) * 15;
-  return minutes % 60 === 0 ? `${minutes / 60} h` : `${Math.floor(minutes / 60)} h ${minutes % 60}`;
-}
-
-/** Hours of `activity` in the filled part of a timeline. */
-export function sumActivityHours(
-  segments: Segment[],
-  activity: Segment[0],
-  progress: number,
-): number {
-  let remainingHours = progress * segments.reduce((sum, [, length]) => sum + length, 0);
-  let activityHours = 0;
-  for (const [segmentActivity, length] of segments) {
-    if (segmentActivity === activity)
-      activityHours += Math.max(0, Math.min(length, remainingHours));
-    remainingHours -= length;
-  }
-  return activityHours;
-}

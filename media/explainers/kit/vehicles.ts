@@ -149,7 +149,7 @@ export const BusFront = defineComponent<{ hasHeadlights?: boolean; wiperAngle?: 
     [-1, 1].map((side) => [
       Stroke(`M${side * 64} -122h${side * 11}v8`, 'ink', 3),
       Rect(side * 75 - 5, -116, 10, 22, 'ink', 3),
-      hasHeadlights && Group({ opacity: 0.5 }, Circle(side * 44, -37, 17, 'amber')),
+      hasHeadlights && Circle(side * 44, -37, 13, 'amber'),
       Circle(side * 44, -37, 8, 'amberPale'),
     ]),
     Rect(-17, -28, 34, 9, 'white', 2),
