@@ -11,11 +11,7 @@ function formatDuration(hours: number): string {
 }
 
 /** Hours of `activity` in the filled part of a timeline. */
-function sumActivityHours(
-  segments: Segment[],
-  activity: Segment[0],
-  progress: number,
-): number {
+function sumActivityHours(segments: Segment[], activity: Segment[0], progress: number): number {
   let remainingHours = progress * segments.reduce((sum, [, length]) => sum + length, 0);
   let activityHours = 0;
   for (const [segmentActivity, length] of segments) {
@@ -27,8 +23,15 @@ function sumActivityHours(
 }
 
 /** A timeline across the stage, under a running total of the hours of `activity`. */
-export const DutyTimeline = defineComponent<TimelineProps & { activity: Segment[0]; totalLabel: string }>((props) => [
-  Statistic({ x: 640, y: 70, value: formatDuration(sumActivityHours(props.segments, props.activity, props.progress)), label: props.totalLabel }),
+export const DutyTimeline = defineComponent<
+  TimelineProps & { activity: Segment[0]; totalLabel: string }
+>((props) => [
+  Statistic({
+    x: 640,
+    y: 70,
+    value: formatDuration(sumActivityHours(props.segments, props.activity, props.progress)),
+    label: props.totalLabel,
+  }),
   Timeline({ ...props, x: 100, y: 340 }),
 ]);
 
@@ -36,27 +39,37 @@ const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 /** Bars for consecutive days from Monday. */
 export function buildWeekBars(values: number[], getColor: (value: number) => Color): Bar[] {
-  return values.map((value, index) => ({ label: WEEKDAYS[index] ?? '', value, color: getColor(value) }));
+  return values.map((value, index) => ({
+    label: WEEKDAYS[index] ?? '',
+    value,
+    color: getColor(value),
+  }));
 }
 
 /** 24 hours on a ring of radius 190, clockwise from the top. */
-export const DayRing = defineComponent<{ segments: Segment[]; progress: number }>(({ segments, progress }) => {
-  const filledDegrees = 360 * progress;
-  let nextDegrees = 0;
-  return [
-    Circle(0, 0, 190, { stroke: 'border', lineWidth: 90 }),
-    segments.map(([activity, hours]) => {
-      const startDegrees = nextDegrees;
-      nextDegrees += hours * 15;
-      const middleDegrees = (startDegrees + nextDegrees) / 2;
-      const { color, icon } = ACTIVITIES[activity];
-      return [
-        filledDegrees > startDegrees && Arc(190, startDegrees, Math.min(nextDegrees, filledDegrees), color, 90),
-        filledDegrees > middleDegrees + 10 && Icon(icon, ...getPolarPoint(190, middleDegrees), 58, getContrastColor(color)),
-      ];
-    }),
-    Repeat(24, (hour) => Line([getPolarPoint(122, hour * 15), getPolarPoint(134, hour * 15)], 'steel', 4)),
-    Line([getPolarPoint(140, filledDegrees), getPolarPoint(244, filledDegrees)], 'amber', 10),
-    Text('24 h', 0, 0, { size: 68 }),
-  ];
-});
+export const DayRing = defineComponent<{ segments: Segment[]; progress: number }>(
+  ({ segments, progress }) => {
+    const filledDegrees = 360 * progress;
+    let nextDegrees = 0;
+    return [
+      Circle(0, 0, 190, { stroke: 'border', lineWidth: 90 }),
+      segments.map(([activity, hours]) => {
+        const startDegrees = nextDegrees;
+        nextDegrees += hours * 15;
+        const middleDegrees = (startDegrees + nextDegrees) / 2;
+        const { color, icon } = ACTIVITIES[activity];
+        return [
+          filledDegrees > startDegrees &&
+            Arc(190, startDegrees, Math.min(nextDegrees, filledDegrees), color, 90),
+          filledDegrees > middleDegrees + 10 &&
+            Icon(icon, ...getPolarPoint(190, middleDegrees), 58, getContrastColor(color)),
+        ];
+      }),
+      Repeat(24, (hour) =>
+        Line([getPolarPoint(122, hour * 15), getPolarPoint(134, hour * 15)], 'steel', 4),
+      ),
+      Line([getPolarPoint(140, filledDegrees), getPolarPoint(244, filledDegrees)], 'amber', 10),
+      Text('24 h', 0, 0, { size: 68 }),
+    ];
+  },
+);

@@ -181,7 +181,7 @@ export const Person = defineComponent<PersonProps>(
         ],
       ]),
       pose === POSES.phoning && Group({ y: -164, rotation: -24 }, Rect(-5, -12, 10, 25, 'ink', 3)),
-    Arm(arms[1]),
+      Arm(arms[1]),
     ];
   },
 );

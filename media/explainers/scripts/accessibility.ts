@@ -1,72 +1,41 @@
-import { Arc, Arrow, BusInterior, BusSide, BusStop, Circle, clampFraction, defineComponent, DrivingControls, getPassengerOutfit, Ground, GROUND_Y, Group, Icon, Label, Line, Person, Pill, POSES, Rect, Repeat, Seat, Shape, SpeechBubble, Stroke, Text, Tick, Town, Walker, WheelchairUser, type VideoScript } from '../kit';
-
-const FLOOR_Y = 438;
-const KERB_Y = 474;
-const SILL_X = 560;
-const RAMP_LENGTH = 170;
-
-/** The doorway in section, from the front, with the pavement on the right. `kneel` and `ramp` are 0 to 1. */
-function Doorway(kneel: number, ramp: number) {
-  const floorY = 416 + 28 * kneel;
-  return [
-    Ground(),
-    Rect(590, KERB_Y, 700, 110, 'steel', 6),
-    [130, 450].map((x) => Rect(x, 420, 76, 78, 'ink', 14)),
-    Group({ y: floorY }, [
-      Rect(100, -390, 460, 416, 'tealBright', 30),
-      Rect(122, -344, 416, 344, 'white', 12),
-      Rect(520, -310, 42, 310, 'mint'),
-      Rect(170, -316, 310, 130, 'mint', 12),
-      Rect(210, -381, 240, 28, 'ink', 6),
-      Stroke('M226 -367H434', 'amber', 10, [14, 6]),
-      [150, 470].map((x) => Rect(x, 6, 44, 14, 'amberPale', 7)),
-      Stroke('M100 -320H78v20', 'ink', 6),
-      Rect(68, -304, 20, 50, 'ink', 6),
-      Line([[504, -300], [504, -110]], 'amber', 9),
-      Group({ x: SILL_X, y: 5, rotation: -180 + 190 * ramp }, Line([[0, 0], [RAMP_LENGTH, 0]], 'amber', 11)),
-    ]),
-  ];
-}
-
-function WheelchairSpace() {
-  return [
-    Seat({ x: 200, y: FLOOR_Y, scale: 1.3 }),
-    Rect(560, 430, 260, 12, 'blue'),
-    Rect(800, 250, 26, 150, 'blue', 10),
-    Line([[830, 120], [830, 436]], 'amber', 9),
-    Rect(570, 132, 76, 76, 'blue', 12),
-    Icon('mdiWheelchairAccessibility', 608, 170, 60, 'white'),
-  ];
-}
-
-/** A rear-facing wheelchair user behind the backrest, seen from the front of the bus. */
-const WheelchairFromBehind = defineComponent(() => [
-  [-44, 36].map((x) => Rect(x, -70, 8, 70, 'ink', 4)),
-  Stroke('M-38 -36H38', 'muted', 6),
-  Rect(-32, -120, 64, 70, 'plum', 20),
-  Circle(0, -138, 17, 'brickDark'),
-  Rect(-4, -40, 8, 40, 'steel'),
-  Rect(-21, -112, 42, 80, 'blue', 10),
-]);
-
-const Pushchair = defineComponent(() => [
-  Stroke('M-50 -100L-30 -90L24 -12M-22 -12L10 -50', 'muted', 5),
-  Shape('M-32 -96Q14 -110 14 -66H48Q44 -34 8 -34T-32 -96Z', 'red'),
-  [-22, 26].map((x) => Circle(x, -11, 9, { fill: 'white', stroke: 'ink' })),
-]);
-
-const AssistanceDog = defineComponent(({ x = 0 }) => [
-  [-26, -18, 20, 28].map((legX, index) => Line([[legX, -34], [legX + (index % 2 ? 9 : -9) * Math.sin(x / 14), -4]], 'orange', 8)),
-  Stroke('M-34 -48q-16 -2 -22 -20M26 -48L42 -66', 'orange', 9),
-  Rect(-36, -56, 72, 30, 'orange', 15),
-  Circle(42, -68, 14, 'orange'),
-  Rect(44, -70, 24, 14, 'orange', 6),
-  Rect(31, -76, 11, 22, 'brickDark', 6),
-  Circle(67, -67, 3.5, 'ink'),
-  Circle(48, -72, 2, 'ink'),
-  Rect(8, -57, 14, 32, 'amber', 3),
-  Stroke('M15 -54L-34 -100', 'ink', 4),
-]);
+import {
+  AssistanceDog,
+  Doorway,
+  FLOOR_Y,
+  KERB_Y,
+  Pushchair,
+  RAMP_LENGTH,
+  SILL_X,
+  WheelchairFromBehind,
+  WheelchairSpace,
+} from '../illustrations/accessibility';
+import {
+  Arc,
+  Arrow,
+  BusInterior,
+  BusSide,
+  BusStop,
+  clampFraction,
+  DrivingControls,
+  getPassengerOutfit,
+  GROUND_Y,
+  Group,
+  Icon,
+  Label,
+  Person,
+  Pill,
+  POSES,
+  Rect,
+  Repeat,
+  Seat,
+  SpeechBubble,
+  Text,
+  Tick,
+  Town,
+  Walker,
+  WheelchairUser,
+  type VideoScript,
+} from '../kit';
 
 export const accessibility: VideoScript = {
   topicId: 'accessibility',
@@ -74,35 +43,65 @@ export const accessibility: VideoScript = {
   posterSceneIndex: 1,
   scenes: [
     {
-      caption: 'Stop close to the kerb. Kneel the bus when asked, or when a disabled person seems to need it.',
+      caption:
+        'Stop close to the kerb. Kneel the bus when asked, or when a disabled person seems to need it.',
       draw: ({ getProgress }) => [
         Doorway(getProgress(2, 4), 0),
-        Walker({ fromX: 1000, toX: 680, y: KERB_Y, size: 1.4, outfit: 'elder', pose: POSES.pointing, progress: getProgress(3.6, 6.8) }),
+        Walker({
+          fromX: 1000,
+          toX: 680,
+          y: KERB_Y,
+          size: 1.4,
+          outfit: 'elder',
+          progress: getProgress(3.6, 6.8),
+        }),
         Arrow({ from: [50, 270], to: [50, 430], color: 'orange', progress: getProgress(2, 4) }),
-        Pill({ x: 900, y: 100, text: 'Kneel for a lower step', icon: 'mdiArrowCollapseDown', enter: 2.6 }),
+        Pill({
+          x: 900,
+          y: 100,
+          text: 'Kneel for a lower step',
+          icon: 'mdiArrowCollapseDown',
+          enter: 2.6,
+        }),
       ],
     },
     {
-      caption: 'Put out the ramp for a wheelchair user, and help if asked. Ask before you touch the chair.',
+      caption:
+        'Put out the ramp for a wheelchair user, and help if asked. Ask before you touch the chair.',
       draw: ({ getProgress, tweenValue }) => {
         const x = tweenValue(960, 600, 2.6, 6.5);
         const rearHeight = 30 * clampFraction((SILL_X + RAMP_LENGTH - x - 12) / RAMP_LENGTH);
         const frontHeight = 30 * clampFraction((SILL_X + RAMP_LENGTH - x + 62) / RAMP_LENGTH);
         return [
           Doorway(1, getProgress(0.5, 2.2)),
-          WheelchairUser({ x, y: KERB_Y - rearHeight, rotation: (frontHeight - rearHeight) * 0.77, scale: 1.5, isMirrored: true }),
+          WheelchairUser({
+            x,
+            y: KERB_Y - rearHeight,
+            rotation: (frontHeight - rearHeight) * 0.77,
+            scale: 1.5,
+            isMirrored: true,
+          }),
           Person({ x: 1080, y: KERB_Y, scale: 1.5, isMirrored: true }),
           SpeechBubble({ x: 1070, y: 180, text: 'Would you\nlike help?', enter: 2.4 }),
         ];
       },
     },
     {
-      caption: 'If someone else is in the wheelchair space and can reasonably move, ask them to make room.',
+      caption:
+        'If someone else is in the wheelchair space and can reasonably move, ask them to make room.',
       draw: ({ getProgress, tweenValue }) => [
         BusInterior([
           WheelchairSpace(),
           Pushchair({ x: tweenValue(650, 350, 3.4, 6), y: FLOOR_Y, scale: 1.3, isMirrored: true }),
-          Person({ x: tweenValue(756, 456, 3.4, 6), y: FLOOR_Y, scale: 1.3, outfit: 'blue', isMirrored: true, pose: POSES.holding, isWalking: getProgress(3.4, 6) % 1 > 0 }),
+          Person({
+            x: tweenValue(756, 456, 3.4, 6),
+            y: FLOOR_Y,
+            scale: 1.3,
+            outfit: 'blue',
+            isMirrored: true,
+            pose: POSES.holding,
+            isWalking: getProgress(3.4, 6) % 1 > 0,
+          }),
           WheelchairUser({ x: 970, y: FLOOR_Y, scale: 1.3, isMirrored: true }),
           Person({ x: 1120, y: FLOOR_Y, scale: 1.35, isMirrored: true, pose: POSES.pointing }),
         ]),
@@ -110,11 +109,17 @@ export const accessibility: VideoScript = {
       ],
     },
     {
-      caption: 'On a low-floor bus, the chair normally faces the rear, against the backrest, with its brakes on.',
+      caption:
+        'On a low-floor bus, the chair normally faces the rear, against the backrest, with its brakes on.',
       draw: ({ getProgress, tweenValue }) => [
         BusInterior([
           WheelchairSpace(),
-          WheelchairUser({ x: tweenValue(480, 748, 0.6, 4), y: FLOOR_Y, scale: 1.45, isMirrored: true }),
+          WheelchairUser({
+            x: tweenValue(480, 748, 0.6, 4),
+            y: FLOOR_Y,
+            scale: 1.45,
+            isMirrored: true,
+          }),
           Seat({ x: 1030, y: FLOOR_Y, scale: 1.3 }),
           DrivingControls({ x: 1030, y: FLOOR_Y, scale: 1.3 }),
           Person({ x: 1030, y: FLOOR_Y, scale: 1.3, pose: POSES.driving }),
@@ -126,21 +131,44 @@ export const accessibility: VideoScript = {
       ],
     },
     {
-      caption: 'Stow the ramp, and check the passenger is safely in position, before you drive away.',
+      caption:
+        'Stow the ramp, and check the passenger is safely in position, before you drive away.',
       draw: ({ getProgress }) => [
         Doorway(1 - getProgress(4.6, 6), 1 - getProgress(0.5, 2.4)),
         WheelchairFromBehind({ x: 250, y: 444 - 28 * getProgress(4.6, 6), scale: 1.5 }),
-        Pill({ x: 940, y: 160, text: 'Ramp stowed', color: 'green', icon: 'mdiCheckBold', enter: 2.4 }),
-        Pill({ x: 940, y: 260, text: 'Passenger ready', color: 'green', icon: 'mdiCheckBold', enter: 4 }),
+        Pill({
+          x: 940,
+          y: 160,
+          text: 'Ramp stowed',
+          color: 'green',
+          icon: 'mdiCheckBold',
+          enter: 2.4,
+        }),
+        Pill({
+          x: 940,
+          y: 260,
+          text: 'Passenger ready',
+          color: 'green',
+          icon: 'mdiCheckBold',
+          enter: 4,
+        }),
       ],
     },
     {
-      caption: 'An assistance dog must be allowed on if there is suitable space. Never distract it.',
+      caption:
+        'An assistance dog must be allowed on if there is suitable space. Never distract it.',
       draw: ({ getProgress, tweenValue }) => [
         Town(),
         BusSide({ x: 1180, y: GROUND_Y, scale: 2, doorOpening: getProgress(0.5, 1.3) }),
         BusStop({ x: 90, y: GROUND_Y, scale: 1.3 }),
-        Walker({ fromX: 180, toX: 460, y: GROUND_Y + 24, size: 1.4, outfit: 'blue', progress: getProgress(0.5, 5) }),
+        Walker({
+          fromX: 180,
+          toX: 460,
+          y: GROUND_Y + 24,
+          size: 1.4,
+          outfit: 'blue',
+          progress: getProgress(0.5, 5),
+        }),
         AssistanceDog({ x: tweenValue(240, 520, 0.5, 5), y: GROUND_Y + 34, scale: 1.3 }),
         Tick({ x: 764, y: 380, scale: 1.2, enter: 4.4 }),
         Pill({ x: 400, y: 110, text: 'Assistance dog', icon: 'mdiDogService', enter: 1.4 }),
@@ -150,11 +178,31 @@ export const accessibility: VideoScript = {
       caption: 'Most local services must give the route and next stop both aloud and on a display.',
       draw: ({ getProgress }) => [
         BusInterior([
-          [220, 420, 620].map((x, index) => [Seat({ x, y: FLOOR_Y, scale: 1.3 }), Person({ x, y: FLOOR_Y, scale: 1.3, pose: POSES.seated, outfit: getPassengerOutfit(index) })]),
+          [220, 420, 620].map((x, index) => [
+            Seat({ x, y: FLOOR_Y, scale: 1.3 }),
+            Person({
+              x,
+              y: FLOOR_Y,
+              scale: 1.3,
+              pose: POSES.seated,
+              outfit: getPassengerOutfit(index),
+            }),
+          ]),
           Rect(700, 126, 460, 84, 'ink', 14),
-          Group({ clip: `M700 126h${460 * getProgress(0.6, 2.4)}v84H700Z` }, Text('Next: High Street', 930, 168, { size: 46, color: 'amber' })),
+          Group(
+            { clip: `M700 126h${460 * getProgress(0.6, 2.4)}v84H700Z` },
+            Text('Next: High Street', 930, 168, { size: 46, color: 'amber' }),
+          ),
           Icon('mdiSpeaker', 1090, 330, 110, 'ink'),
-          Group({ x: 1060, y: 330 }, Repeat(3, (index) => Group({ enter: 3.4 + index * 0.35 }, Arc(60 + index * 40, 232, 308, 'tealBright', 10)))),
+          Group(
+            { x: 1060, y: 330 },
+            Repeat(3, (index) =>
+              Group(
+                { enter: 3.4 + index * 0.35 },
+                Arc(60 + index * 40, 232, 308, 'tealBright', 10),
+              ),
+            ),
+          ),
         ]),
         Pill({ x: 900, y: 50, text: 'Seen', icon: 'mdiEye', enter: 2.2 }),
         Pill({ x: 1070, y: 528, text: 'Heard', icon: 'mdiEarHearing', enter: 4.4 }),

@@ -1,4 +1,29 @@
-import { Badge, BarChart, BusAbove, CellGrid, clampFraction, Cone, Dimension, FocusRing, Form, Group, IdentityCard, Label, PersonAbove, Pill, ProgressRing, Rect, Repeat, RoadAbove, RouteLine, Statistic, Stopwatch, Stroke, Tick, type VideoScript } from '../kit';
+import {
+  Badge,
+  BarChart,
+  BusAbove,
+  CellGrid,
+  clampFraction,
+  Cone,
+  Dimension,
+  FocusRing,
+  Form,
+  Group,
+  IdentityCard,
+  Label,
+  PersonAbove,
+  Pill,
+  ProgressRing,
+  Rect,
+  Repeat,
+  RoadAbove,
+  RouteLine,
+  Statistic,
+  Stopwatch,
+  Stroke,
+  Tick,
+  type VideoScript,
+} from '../kit';
 
 const TEST_STOPS = [
   { mark: '1', label: 'Theory' },

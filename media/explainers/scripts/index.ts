@@ -20,7 +20,27 @@ import { whichHoursRulesApply } from './whichHoursRulesApply';
 import { workingTime } from './workingTime';
 
 /** In study order. */
-export const SCRIPTS: VideoScript[] = [howTheTestsWork, medicalsAndEyesight, operatorLicensing, lowBridges, walkaroundChecks, brakingSystems, whichHoursRulesApply, assimilatedDrivingAndBreaks, assimilatedRest, domesticHours, workingTime, tachographs, passengerSafetyAndComfort, accessibility, blindSpotsAndParking, breakdownsFireAndEvacuation, firstAid, drivingAbroad, clandestineEntrants];
+export const SCRIPTS: VideoScript[] = [
+  howTheTestsWork,
+  medicalsAndEyesight,
+  operatorLicensing,
+  lowBridges,
+  walkaroundChecks,
+  brakingSystems,
+  whichHoursRulesApply,
+  assimilatedDrivingAndBreaks,
+  assimilatedRest,
+  domesticHours,
+  workingTime,
+  tachographs,
+  passengerSafetyAndComfort,
+  accessibility,
+  blindSpotsAndParking,
+  breakdownsFireAndEvacuation,
+  firstAid,
+  drivingAbroad,
+  clandestineEntrants,
+];
 
 /** Returns the scripts for `topicIds`, or every script if the list is empty. */
 export function selectScripts(topicIds: string[]): VideoScript[] {

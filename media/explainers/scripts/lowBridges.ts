@@ -1,55 +1,35 @@
-import { Arrow, BusAbove, BusSide, Circle, Countryside, Cross, defineComponent, Dimension, FocusRing, Ground, GROUND_Y, Group, Icon, Line, Person, Phone, Pill, POSES, Rect, Repeat, Shape, Stroke, Text, Tick, Town, type VideoScript } from '../kit';
-
-const HeightMarkers = (offset: number) => [-1, 1].map((side) => Shape(`M0 ${side * offset}l-24 ${side * 24}h48Z`, 'ink'));
-
-const HeightLimitSign = defineComponent(() => [
-  Circle(0, 0, 100, { fill: 'white', stroke: 'red', lineWidth: 22 }),
-  HeightMarkers(56),
-  Text('4.0 m\n13′-0″', 0, 0, { size: 40 }),
-]);
-
-/** The bridge from the driver's approach. The signed height applies between the white markers. */
-function ArchBridge() {
-  return [
-    Rect(0, 90, 1280, 410, 'brick'),
-    Repeat(10, (row) => Shape(`M0 ${110 + row * 40}H1280`, { stroke: 'brickDark', lineWidth: 2 })),
-    Repeat(10, (row) => Shape(`M${(row % 2) * 50} ${130 + row * 40}H1280`, { stroke: 'brickDark', lineWidth: 40, dash: [2, 98], lineCap: 'butt' })),
-    Rect(0, 66, 1280, 34, 'brickDark'),
-    Shape('M310 500V420A330 270 0 0 1 970 420V500Z', 'mint'),
-    Stroke('M296 500V420A344 284 0 0 1 984 420V500', 'amber', 28),
-    Stroke('M296 500V420A344 284 0 0 1 984 420V500', 'ink', 28, [36, 36]),
-    Rect(0, GROUND_Y, 1280, 76, 'border'),
-    Shape('M310 500H970L1060 576H220Z', 'road'),
-    Stroke('M640 504V576', 'white', 6, [22, 14]),
-    Stroke('M520 112V176M760 112V176', 'white', 14),
-  ];
-}
-
-function GirderBridge() {
-  return [
-    // The far abutment is faded, so that the road is seen to pass in front of it.
-    Group({ opacity: 0.4 }, [
-      Shape('M60 250H340L380 494H20Z', 'brick'),
-      Repeat(6, (row) => Stroke(`M${56 - row * 6.5} ${280 + row * 40}h${288 + row * 13}`, 'brickDark', 2)),
-    ]),
-    Rect(40, 176, 320, 80, 'muted', 4),
-    Rect(40, 224, 320, 32, 'amber'),
-    Stroke('M40 240h320', 'ink', 32, [32, 32]),
-    Icon('mdiTrain', 200, 116, 140, 'navy'),
-  ];
-}
-
-/** The same size and origin as `BusFront`. */
-const BusRear = defineComponent(() => [
-  [-58, 38].map((x) => Rect(x, -24, 20, 24, 'ink', 5)),
-  Rect(-64, -222, 128, 210, 'tealBright', 14),
-  Rect(-64, -60, 128, 48, 'teal', 9),
-  Rect(-48, -204, 96, 44, 'glass', 8),
-  Rect(-48, -122, 96, 36, 'glass', 8),
-  Rect(-20, -148, 40, 16, 'ink', 4),
-  [-58, 48].map((x) => Rect(x, -70, 10, 30, 'red', 4)),
-  Rect(-18, -34, 36, 10, 'amber', 2),
-]);
+import {
+  ArchBridge,
+  BusRear,
+  GirderBridge,
+  HeightLimitSign,
+  HeightMarkers,
+} from '../illustrations/lowBridges';
+import {
+  Arrow,
+  BusAbove,
+  BusSide,
+  Countryside,
+  Cross,
+  Dimension,
+  FocusRing,
+  Ground,
+  GROUND_Y,
+  Group,
+  Icon,
+  Line,
+  Person,
+  Phone,
+  Pill,
+  POSES,
+  Rect,
+  Shape,
+  Stroke,
+  Text,
+  Tick,
+  Town,
+  type VideoScript,
+} from '../kit';
 
 export const lowBridges: VideoScript = {
   topicId: 'low-bridges',
@@ -57,14 +37,21 @@ export const lowBridges: VideoScript = {
   posterSceneIndex: 4,
   scenes: [
     {
-      caption: 'Know your height before you drive. A bus over 3 metres high needs a notice in the cab.',
+      caption:
+        'Know your height before you drive. A bus over 3 metres high needs a notice in the cab.',
       draw: ({ getProgress }) => [
         Town(),
         BusSide({ x: 800, y: GROUND_Y, scale: 1.4 }),
         Dimension({ from: [1215, GROUND_Y], to: [1215, 189], progress: getProgress(0.5, 2.2) }),
         Pill({ x: 1160, y: 120, text: '4.4 m', enter: 2 }),
         Group({ x: 210, y: 200, enter: 3.6 }, [
-          Line([[0, 0], [238, 160]], 'ink'),
+          Line(
+            [
+              [0, 0],
+              [238, 160],
+            ],
+            'ink',
+          ),
           Rect(-165, -100, 330, 200, { fill: 'amber', stroke: 'ink', lineWidth: 6 }, 16),
           Text('Vehicle height', 0, -52),
           Text('14′ 5″', 0, 28, { size: 88 }),
@@ -72,7 +59,8 @@ export const lowBridges: VideoScript = {
       ],
     },
     {
-      caption: 'A height in a red circle is an order: nothing taller may pass. A triangle warns of low headroom.',
+      caption:
+        'A height in a red circle is an order: nothing taller may pass. A triangle warns of low headroom.',
       draw: ({ getProgress }) => [
         Countryside(),
         Rect(382, 300, 16, 196, 'muted'),
@@ -87,7 +75,8 @@ export const lowBridges: VideoScript = {
       ],
     },
     {
-      caption: 'Compare every sign with your own height. If the bridge is lower, or you are unsure, stop.',
+      caption:
+        'Compare every sign with your own height. If the bridge is lower, or you are unsure, stop.',
       draw: ({ getProgress, tweenValue }) => [
         Ground(),
         GirderBridge(),
@@ -97,32 +86,57 @@ export const lowBridges: VideoScript = {
         HeightLimitSign({ x: 500, y: 116, scale: 0.9 }),
         BusSide({ x: tweenValue(1400, 930, 0, 3.5), y: GROUND_Y, scale: 1.22 }),
         Group({ enter: 3.8 }, Shape('M613 256q0 -27 28 -27H1219q28 0 28 27Z', 'red')),
-        Line([[360, 256], [360 + 900 * getProgress(3, 4.2), 256]], 'red', 5, [16, 10]),
-        Pill({ x: 930, y: 150, text: '4.4 m: too tall', color: 'red', icon: 'mdiHandBackRight', enter: 4.4 }),
+        Line(
+          [
+            [360, 256],
+            [360 + 900 * getProgress(3, 4.2), 256],
+          ],
+          'red',
+          5,
+          [16, 10],
+        ),
+        Pill({
+          x: 930,
+          y: 150,
+          text: '4.4 m: too tall',
+          color: 'red',
+          icon: 'mdiHandBackRight',
+          enter: 4.4,
+        }),
       ],
     },
     {
       caption: 'An arch is lower at the sides. Stay by the kerb and your roof can hit the curve.',
       draw: ({ getProgress, tweenValue }) => [
         ArchBridge(),
-        BusRear({ x: tweenValue(430, 465, 0.3, 3.5), y: tweenValue(600, 506, 0.3, 3.5), scale: tweenValue(2, 1.36, 0.3, 3.5) }),
+        BusRear({
+          x: tweenValue(430, 465, 0.3, 3.5),
+          y: tweenValue(600, 506, 0.3, 3.5),
+          scale: tweenValue(2, 1.36, 0.3, 3.5),
+        }),
         FocusRing({ x: 396, y: 222, radius: 56, color: 'white', progress: getProgress(3.5, 4) }),
         Cross({ x: 330, y: 160, scale: 1.3, enter: 4 }),
       ],
     },
     {
-      caption: 'The signed height holds only between the markers. When it is clear, move slowly to the centre.',
+      caption:
+        'The signed height holds only between the markers. When it is clear, move slowly to the centre.',
       draw: ({ getProgress, tweenValue }) => [
         ArchBridge(),
         Group({ opacity: 0.5 * getProgress(0.6, 1.4) }, Rect(520, 176, 240, 324, 'greenBright')),
         Group({ enter: 0.6 }, Stroke('M520 180V500M760 180V500', 'green', 5, [16, 10])),
         Pill({ x: 640, y: 50, text: 'Signed height', color: 'white', enter: 0.8 }),
-        BusRear({ x: tweenValue(440, 640, 3, 5.5), y: tweenValue(600, 506, 4.4, 6.6), scale: tweenValue(1.8, 1.36, 4.4, 6.6) }),
+        BusRear({
+          x: tweenValue(440, 640, 3, 5.5),
+          y: tweenValue(600, 506, 4.4, 6.6),
+          scale: tweenValue(1.8, 1.36, 4.4, 6.6),
+        }),
         Tick({ x: 850, y: 380, scale: 1.3, enter: 6.6 }),
       ],
     },
     {
-      caption: 'Diversions and unfamiliar buses cause strikes. Check the route, and never trust a car sat nav.',
+      caption:
+        'Diversions and unfamiliar buses cause strikes. Check the route, and never trust a car sat nav.',
       draw: ({ getProgress, tweenValue }) => [
         Rect(0, 0, 1280, 576, 'grass'),
         Stroke('M0 430H1280M330 430V220q0 -70 70 -70H1280', 'road', 96),
@@ -134,13 +148,19 @@ export const lowBridges: VideoScript = {
         Rect(740, 102, 140, 96, 'road'),
         HeightLimitSign({ x: 660, y: 288, scale: 0.9 }),
         Cross({ x: 810, y: 430, enter: 1.5 }),
-        Shape('M230 406H280q26 0 26 -26V220q0 -94 94 -94H1240', { stroke: 'tealLight', lineWidth: 14, dash: [1300 * getProgress(2.5, 5.5), 2000], lineCap: 'butt' }),
+        Shape('M230 406H280q26 0 26 -26V220q0 -94 94 -94H1240', {
+          stroke: 'tealLight',
+          lineWidth: 14,
+          dash: [1300 * getProgress(2.5, 5.5), 2000],
+          lineCap: 'butt',
+        }),
         BusAbove({ x: tweenValue(-60, 130, 0, 2), y: 406, scale: 0.72 }),
         Pill({ x: 1070, y: 260, text: 'Checked route', icon: 'mdiCheckBold', enter: 5.2 }),
       ],
     },
     {
-      caption: "If you hit a railway bridge, call the number on the bridge's plate at once, then the police.",
+      caption:
+        "If you hit a railway bridge, call the number on the bridge's plate at once, then the police.",
       draw: ({ getProgress }) => [
         Ground(),
         GirderBridge(),

@@ -1,4 +1,36 @@
-import { Arc, Arrow, Badge, Building, CarSide, defineComponent, Dimension, Form, getPolarPoint, Ground, GROUND_Y, Group, Icon, IdentityCard, Label, Line, Panel, Person, PersonAbove, Pill, POSES, Rect, RouteLine, Seat, Sector, Shape, Text, Tick, Town, Walker, type VideoScript } from '../kit';
+import {
+  Arc,
+  Arrow,
+  Badge,
+  Building,
+  CarSide,
+  defineComponent,
+  Dimension,
+  Form,
+  getPolarPoint,
+  Ground,
+  GROUND_Y,
+  Group,
+  Icon,
+  IdentityCard,
+  Label,
+  Line,
+  Panel,
+  Person,
+  PersonAbove,
+  Pill,
+  POSES,
+  Rect,
+  RouteLine,
+  Seat,
+  Sector,
+  Shape,
+  Text,
+  Tick,
+  Town,
+  Walker,
+  type VideoScript,
+} from '../kit';
 
 const CHART_ROWS = [
   { letters: 'H', size: 110, y: 108 },
@@ -31,40 +63,84 @@ export const medicalsAndEyesight: VideoScript = {
   posterSceneIndex: 0,
   scenes: [
     {
-      caption: 'A doctor examines you and completes form D4. An optician may do the eyesight section.',
+      caption:
+        'A doctor examines you and completes form D4. An optician may do the eyesight section.',
       draw: ({ getProgress, tweenValue }) => [
         Ground(),
         Seat({ x: 170, y: GROUND_Y, scale: 2 }),
         Person({ x: 170, y: GROUND_Y, scale: 2, pose: POSES.seated }),
-        Walker({ fromX: 620, toX: 400, y: GROUND_Y, size: 2, outfit: 'doctor', pose: POSES.holding, progress: getProgress(0.2, 1.8) }),
+        Walker({
+          fromX: 620,
+          toX: 400,
+          y: GROUND_Y,
+          size: 2,
+          outfit: 'doctor',
+          pose: POSES.holding,
+          progress: getProgress(0.2, 1.8),
+        }),
         (['mdiHeartPulse', 'mdiBrain', 'mdiWater', 'mdiEye'] as const).map((icon, index) =>
           Badge({ x: 700, y: 90 + index * 110, icon, radius: 46, enter: 2 + index }),
         ),
-        Form({ x: 1000, y: 255, scale: 1.4, title: 'D4', tickCount: Math.floor(tweenValue(0.5, 4.4, 1.2, 6)) }),
+        Form({
+          x: 1000,
+          y: 255,
+          scale: 1.4,
+          title: 'D4',
+          tickCount: Math.floor(tweenValue(0.5, 4.4, 1.2, 6)),
+        }),
       ],
     },
     {
-      caption: 'Send it to DVLA with form D2 and your photocard licence. A D4 is valid for 4 months.',
+      caption:
+        'Send it to DVLA with form D2 and your photocard licence. A D4 is valid for 4 months.',
       draw: ({ getProgress, tweenValue }) => [
         Ground(),
         Form({ x: 160, y: 220, rotation: -5, title: 'D4', tickCount: 4 }),
         Form({ x: 390, y: 220, rotation: 4, title: 'D2', tickCount: 4, enter: 0.8 }),
         IdentityCard({ x: 480, y: 370, title: 'Licence', color: 'plum', enter: 1.8 }),
-        Arrow({ from: [680, 380], to: [890, 380], color: 'steel', progress: getProgress(2.6, 4.4) }),
-        Icon('mdiEmail', tweenValue(590, 790, 2.6, 4.4), 310, 100 * getProgress(2.4, 2.9), 'orange'),
+        Arrow({
+          from: [680, 380],
+          to: [890, 380],
+          color: 'steel',
+          progress: getProgress(2.6, 4.4),
+        }),
+        Icon(
+          'mdiEmail',
+          tweenValue(590, 790, 2.6, 4.4),
+          310,
+          100 * getProgress(2.4, 2.9),
+          'orange',
+        ),
         Building({ x: 1070, y: GROUND_Y - 4, scale: 1.15, name: 'DVLA' }),
-        Pill({ x: 900, y: 90, text: 'D4 valid: 4 months', color: 'amber', icon: 'mdiCalendarClock', enter: 5 }),
+        Pill({
+          x: 900,
+          y: 90,
+          text: 'D4 valid: 4 months',
+          color: 'amber',
+          icon: 'mdiCalendarClock',
+          enter: 5,
+        }),
       ],
     },
     {
-      caption: 'You must read a number plate at 20 metres. If you need glasses for that, wear them to drive.',
+      caption:
+        'You must read a number plate at 20 metres. If you need glasses for that, wear them to drive.',
       draw: ({ getProgress, tweenValue }) => [
         Town(),
-        Shape(`M160 270L${tweenValue(160, 880, 0.5, 2.5)} ${tweenValue(270, 410, 0.5, 2.5)}v${60 * getProgress(0.5, 2.5)}Z`, 'amber'),
+        Shape(
+          `M160 270L${tweenValue(160, 880, 0.5, 2.5)} ${tweenValue(270, 410, 0.5, 2.5)}v${60 * getProgress(0.5, 2.5)}Z`,
+          'amber',
+        ),
         Person({ x: 140, y: GROUND_Y, scale: 1.35 }),
         CarSide({ x: 1040, y: GROUND_Y, scale: 1.5, isMirrored: true }),
         Group({ x: 930, y: 170, enter: 2.4 }, [
-          Line([[0, 0], [-50, 270]], 'ink'),
+          Line(
+            [
+              [0, 0],
+              [-50, 270],
+            ],
+            'ink',
+          ),
           Rect(-220, -56, 440, 112, { fill: 'amber', stroke: 'ink', lineWidth: 6 }, 12),
           Text('NS26 BUS', 0, 0, { size: 76 }),
         ]),
@@ -74,7 +150,8 @@ export const medicalsAndEyesight: VideoScript = {
       ],
     },
     {
-      caption: 'On the chart you need at least 6 over 7.5 in your better eye, and 6 over 60 in the other.',
+      caption:
+        'On the chart you need at least 6 over 7.5 in your better eye, and 6 over 60 in the other.',
       draw: ({ tweenValue }) => [
         Badge({ x: 130, y: 240, icon: 'mdiEye', label: 'Better\neye' }),
         EyeChart({ x: 410, highlightY: tweenValue(108, 420, 1, 4), label: '6/7.5' }),
@@ -90,24 +167,37 @@ export const medicalsAndEyesight: VideoScript = {
           Sector(450, -halfAngle, halfAngle, 'glass'),
           Arc(450, -halfAngle, halfAngle, 'teal', 10),
           Group({ enter: 4.2 }, [
-            [-70, 0, 70].map((degrees) => Line([[0, 0], getPolarPoint(degrees ? 450 : 300, degrees)], 'teal', 4, [14, 10])),
+            [-70, 0, 70].map((degrees) =>
+              Line([[0, 0], getPolarPoint(degrees ? 450 : 300, degrees)], 'teal', 4, [14, 10]),
+            ),
             [-1, 1].map((side) => Text('70°', side * 120, -170, { size: 52, color: 'teal' })),
           ]),
-          [-1, 1].map((side) => Badge({ x: side * 320, y: -200, radius: 42, color: 'amber', icon: side < 0 ? 'mdiBike' : 'mdiWalk', enter: 2.6 })),
+          [-1, 1].map((side) =>
+            Badge({
+              x: side * 320,
+              y: -200,
+              radius: 42,
+              color: 'amber',
+              icon: side < 0 ? 'mdiBike' : 'mdiWalk',
+              enter: 2.6,
+            }),
+          ),
           Text(`${Math.round(halfAngle * 2)}°`, 0, -366, { size: 80 }),
           PersonAbove({ rotation: -90, scale: 4, outfit: 'driver' }),
         ]);
       },
     },
     {
-      caption: 'Renew every 5 years. From 45 each renewal needs a D4, and from 65 you renew every year.',
+      caption:
+        'Renew every 5 years. From 45 each renewal needs a D4, and from 65 you renew every year.',
       draw: ({ getProgress }) => [
         Label({ x: 640, y: 70, text: 'Your age at renewal', size: 44, color: 'muted' }),
         RouteLine({ y: 330, stops: RENEWAL_STOPS, progress: getProgress(0.5, 6.8) }),
       ],
     },
     {
-      caption: 'You must tell DVLA about any health condition that is likely to affect your driving.',
+      caption:
+        'You must tell DVLA about any health condition that is likely to affect your driving.',
       draw: ({ getProgress }) => [
         Ground(),
         (['mdiHeartPulse', 'mdiBrain', 'mdiNeedle', 'mdiSleep'] as const).map((icon, index) => {

@@ -1,30 +1,40 @@
-import { Arrow, BusAbove, BusFront, BusInterior, Circle, clampFraction, Cross, DrivingControls, FocusRing, getPassengerOutfit, Ground, GROUND_Y, Group, Handrail, Person, PersonAbove, Pill, POSES, Prohibition, Rect, Repeat, RoadAbove, Seat, SpeechBubble, Stroke, Suitcase, Text, Tick, Walker, type Color, type Outfit, type VideoScript } from '../kit';
-
-const FLOOR_Y = 438;
-const SIZE = 1.3;
-
-function SeatedPerson(x: number, outfit: Outfit, lean = 0) {
-  return [Seat({ x, y: FLOOR_Y, scale: SIZE }), Person({ x, y: FLOOR_Y, scale: SIZE, outfit, pose: { ...POSES.seated, lean } })];
-}
-
-function Driver() {
-  const placement = { x: 1030, y: FLOOR_Y, scale: SIZE };
-  return [Seat(placement), DrivingControls(placement), Person({ ...placement, pose: POSES.driving })];
-}
-
-/** `force` is the deceleration, from 0 to 1. */
-function BrakingCabin(force: number, color: Color) {
-  return BusInterior([
-    SeatedPerson(200, 'plum', force * 34),
-    SeatedPerson(370, 'elder', force * 40),
-    Handrail(630),
-    Person({ x: 570 + force * 130, y: FLOOR_Y - force * 24, scale: 1.4, outfit: 'blue', rotation: force * 26, pose: force < 0.3 ? POSES.holdingRail : { ...POSES.pointing, legs: [[44, 10], [-20, -50]], hipHeight: 80 } }),
-    Suitcase({ x: 740 + force * 130, y: FLOOR_Y, scale: 1.1, rotation: force * 8 }),
-    Driver(),
-    Arrow({ from: [520, 50], to: [540 + force * 520, 50], color }),
-    Text('Force on passengers', 100, 50, { align: 'left', size: 38 }),
-  ]);
-}
+import {
+  BrakingCabin,
+  Driver,
+  FLOOR_Y,
+  SeatedPerson,
+  SIZE,
+} from '../illustrations/passengerSafetyAndComfort';
+import {
+  Arrow,
+  BusAbove,
+  BusFront,
+  BusInterior,
+  Circle,
+  clampFraction,
+  Cross,
+  FocusRing,
+  getPassengerOutfit,
+  Ground,
+  GROUND_Y,
+  Group,
+  Handrail,
+  PersonAbove,
+  Pill,
+  POSES,
+  Prohibition,
+  Rect,
+  Repeat,
+  RoadAbove,
+  Seat,
+  SpeechBubble,
+  Stroke,
+  Suitcase,
+  Text,
+  Tick,
+  Walker,
+  type VideoScript,
+} from '../kit';
 
 export const passengerSafetyAndComfort: VideoScript = {
   topicId: 'passenger-safety-and-comfort',
@@ -32,19 +42,45 @@ export const passengerSafetyAndComfort: VideoScript = {
   posterSceneIndex: 1,
   scenes: [
     {
-      caption: 'Pull in close to the kerb and parallel to it, so that nobody has to step into the road.',
+      caption:
+        'Pull in close to the kerb and parallel to it, so that nobody has to step into the road.',
       draw: ({ getProgress, tweenValue }) => {
         const approach = getProgress(0, 4.5);
         const lateral = clampFraction(approach / 0.9);
         return [
           RoadAbove({ y: 370, laneWidth: 200 }),
           Rect(0, 0, 1280, 164, 'border'),
-          Rect(400, 178, 640, 120, { stroke: 'amber', lineWidth: 6, dash: [26, 18], lineCap: 'butt' }),
+          Rect(400, 178, 640, 120, {
+            stroke: 'amber',
+            lineWidth: 6,
+            dash: [26, 18],
+            lineCap: 'butt',
+          }),
           Rect(620, 30, 220, 60, { fill: 'glass', stroke: 'teal' }, 8),
           Text('BUS STOP', 720, 238, { color: 'amber', size: 52 }),
-          Repeat(3, (index) => PersonAbove({ x: 890 + index * 6, y: tweenValue(130 - index * 44, 200, 4.8 + index * 0.5, 6 + index * 0.4), rotation: 90, scale: 1.6, outfit: getPassengerOutfit(index) })),
-          BusAbove({ x: 40 + 680 * approach, y: 266 + 40 * Math.cos(Math.PI * lateral), rotation: -8 * Math.sin(Math.PI * lateral), scale: 1.9 }),
-          Pill({ x: 300, y: 76, text: 'Close and parallel', icon: 'mdiCheckBold', target: [560, 172], enter: 4.4 }),
+          Repeat(3, (index) =>
+            PersonAbove({
+              x: 890 + index * 6,
+              y: tweenValue(130 - index * 44, 200, 4.8 + index * 0.5, 6 + index * 0.4),
+              rotation: 90,
+              scale: 1.6,
+              outfit: getPassengerOutfit(index),
+            }),
+          ),
+          BusAbove({
+            x: 40 + 680 * approach,
+            y: 266 + 40 * Math.cos(Math.PI * lateral),
+            rotation: -8 * Math.sin(Math.PI * lateral),
+            scale: 1.9,
+          }),
+          Pill({
+            x: 300,
+            y: 76,
+            text: 'Close and parallel',
+            icon: 'mdiCheckBold',
+            target: [560, 172],
+            enter: 4.4,
+          }),
         ];
       },
     },
@@ -56,16 +92,37 @@ export const passengerSafetyAndComfort: VideoScript = {
           Seat({ x: 400, y: FLOOR_Y, scale: SIZE }),
           Handrail(640),
           Driver(),
-          seconds < 4.6 ? Walker({ fromX: 800, toX: 410, y: FLOOR_Y, size: SIZE, outfit: 'elder', progress: getProgress(0, 4.6) }) : SeatedPerson(400, 'elder'),
-          Walker({ fromX: 900, toX: 696, y: FLOOR_Y, size: 1.35, outfit: 'blue', pose: POSES.holdingRail, progress: getProgress(0.8, 3.6) }),
+          seconds < 4.6
+            ? Walker({
+                fromX: 800,
+                toX: 410,
+                y: FLOOR_Y,
+                size: SIZE,
+                outfit: 'elder',
+                progress: getProgress(0, 4.6),
+              })
+            : SeatedPerson(400, 'elder'),
+          Walker({
+            fromX: 900,
+            toX: 696,
+            y: FLOOR_Y,
+            size: 1.35,
+            outfit: 'blue',
+            pose: POSES.holdingRail,
+            progress: getProgress(0.8, 3.6),
+          }),
         ]),
         Pill({ x: 1030, y: 50, text: 'Wait', color: 'red', icon: 'mdiHandBackRight', exit: 4.8 }),
         Pill({ x: 1030, y: 50, text: 'Now go', color: 'green', icon: 'mdiCheckBold', enter: 5.2 }),
       ],
     },
     {
-      caption: 'Brake harshly and the bus slows, but your passengers keep going. That is how people fall.',
-      draw: ({ getProgress }) => [BrakingCabin(getProgress(2, 2.9), 'red'), Cross({ x: 1140, y: 50, enter: 3 })],
+      caption:
+        'Brake harshly and the bus slows, but your passengers keep going. That is how people fall.',
+      draw: ({ getProgress }) => [
+        BrakingCabin(getProgress(2, 2.9), 'red'),
+        Cross({ x: 1140, y: 50, enter: 3 }),
+      ],
     },
     {
       caption: 'Look well ahead. Brake early and lightly, then ease off just before you stop.',
@@ -80,12 +137,33 @@ export const passengerSafetyAndComfort: VideoScript = {
         const force = getProgress(0.5, 2.2);
         return [
           Ground(),
-          ([[340, 1, 'red', 'Too fast'], [940, 0.25, 'green', 'Slow in']] as const).map(([x, strength, color, text], index) =>
+          (
+            [
+              [340, 1, 'red', 'Too fast'],
+              [940, 0.25, 'green', 'Slow in'],
+            ] as const
+          ).map(([x, strength, color, text], index) =>
             Group({ x, enter: index * 4 - 0.5 }, [
-              Group({ y: GROUND_Y - force * strength * 8, rotation: force * strength * 5, scale: 1.75 }, [
-                BusFront({}),
-                [-26, 20].map((seatX) => Group({ x: seatX, y: -156, rotation: force * strength * 26, clip: 'M-30 -50H30V-2H-30Z' }, [Rect(-13, -20, 26, 36, seatX < 0 ? 'plum' : 'blue', 11), Circle(0, -30, 9, 'skinDark')])),
-              ]),
+              Group(
+                { y: GROUND_Y - force * strength * 8, rotation: force * strength * 5, scale: 1.75 },
+                [
+                  BusFront({}),
+                  [-26, 20].map((seatX) =>
+                    Group(
+                      {
+                        x: seatX,
+                        y: -156,
+                        rotation: force * strength * 26,
+                        clip: 'M-30 -50H30V-2H-30Z',
+                      },
+                      [
+                        Rect(-13, -20, 26, 36, seatX < 0 ? 'plum' : 'blue', 11),
+                        Circle(0, -30, 9, 'skinDark'),
+                      ],
+                    ),
+                  ),
+                ],
+              ),
               Arrow({ from: [160, 180], to: [180 + force * strength * 130, 180], color }),
               Pill({ y: 56, text, color }),
             ]),
@@ -94,24 +172,51 @@ export const passengerSafetyAndComfort: VideoScript = {
       },
     },
     {
-      caption: 'Keep doors and gangways clear. Bags in the way trip people up and block their escape.',
+      caption:
+        'Keep doors and gangways clear. Bags in the way trip people up and block their escape.',
       draw: ({ getProgress, tweenValue }) =>
         BusInterior([
           SeatedPerson(200, 'plum'),
-          Stroke('M760 436V200M900 436V200M760 300H900', 'steel', 9),
+          Stroke('M760 436V240M900 436V240M760 380H900', 'steel', 9),
           Driver(),
-          Walker({ fromX: 380, toX: 690, y: FLOOR_Y, size: 1.35, outfit: 'red', progress: getProgress(4.4, 6.8) }),
-          FocusRing({ x: 560, y: 396, radius: 70, color: 'red', progress: getProgress(0.6, 1.2), exit: 2.5 }),
-          Suitcase({ x: tweenValue(560, 830, 2.6, 4.2), y: tweenValue(FLOOR_Y, 295, 2.6, 3.6), scale: 1.4 }),
-          Pill({ x: 830, y: 50, text: 'Luggage rack', icon: 'mdiCheckBold', enter: 4.2 }),
+          Walker({
+            fromX: 490,
+            toX: 710,
+            y: FLOOR_Y,
+            size: 1.35,
+            outfit: 'red',
+            pose: POSES.holding,
+            progress: getProgress(3, 5),
+          }),
+          FocusRing({
+            x: 560,
+            y: 396,
+            radius: 70,
+            color: 'red',
+            progress: getProgress(0.6, 1.2),
+            exit: 2.5,
+          }),
+          Suitcase({
+            x: tweenValue(560, 540, 2.4, 3) + tweenValue(0, 220, 3, 5) + tweenValue(0, 70, 5, 5.8),
+            y: tweenValue(FLOOR_Y, 375, 2.4, 3),
+            scale: 1.4,
+          }),
+          Pill({ x: 830, y: 50, text: 'Luggage rack', icon: 'mdiCheckBold', enter: 5.6 }),
         ]),
     },
     {
-      caption: 'While moving, do not chat or hold a microphone. You may speak in an emergency or for safety.',
+      caption:
+        'While moving, do not chat or hold a microphone. You may speak in an emergency or for safety.',
       draw: () => [
         BusInterior([SeatedPerson(200, 'plum'), SeatedPerson(830, 'elder'), Driver()]),
         Prohibition({ x: 420, y: 230, icon: 'mdiChat', label: 'Chat', enter: 1 }),
-        Prohibition({ x: 630, y: 230, icon: 'mdiMicrophoneVariant', label: 'Hand-held', enter: 2.4 }),
+        Prohibition({
+          x: 630,
+          y: 230,
+          icon: 'mdiMicrophoneVariant',
+          label: 'Hand-held',
+          enter: 2.4,
+        }),
         SpeechBubble({ x: 1030, y: 236, text: 'Hold tight,\nplease!', enter: 5 }),
       ],
     },
