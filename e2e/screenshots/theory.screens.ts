@@ -20,6 +20,7 @@ test('picture questions', async ({ app, capture }) => {
   await app.open('/theory');
   await app.unlockModules();
   await app.tap(/^Road and traffic signs/);
+  while (!(await app.getCurrentQuestion()).picture) await app.tap('Next');
   await capture('practice-picture');
   await app.tap(/^Enlarge picture/);
   await capture('practice-picture-enlarged');

@@ -89,7 +89,7 @@ export function checkCaseMocks({ cases, caseMocks }: Content): Problem[] {
     }),
     ...cases.flatMap(({ id, freeTrial }) => {
       const mockCount = caseMocks.filter(({ caseIds }) => caseIds.includes(id)).length;
-      const limits = freeTrial ? { min: 0, max: 0 } : { min: 1, max: 2 };
+      const limits = { min: 0, max: freeTrial ? 0 : 2 };
       return listFieldProblems(
         { file, id },
         { caseIds: checkRange(mockCount, limits, 'mocks with this case') },

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { launchApp } from '@/services/launch';
+import type { Services } from '@/services/services';
+
+import { createFakeBilling } from '../fakes/fakeBilling';
+import { createFakeClock } from '../fakes/fakeClock';
+import { createFakeConnectivity } from '../fakes/fakeConnectivity';
+import { createFakeKeyValueStore } from '../fakes/fakeKeyValueStore';
+import { createFakeLinks } from '../fakes/fakeLinks';
+import { createFakeSpeechEngine } from '../fakes/fakeSpeechEngine';
+import { createSeededRandom } from '../fakes/seededRandom';
+import { openNodeDatabase } from './openNodeDatabase';
+
+export const BUILT_CONTENT_PATH = 'assets/generated/content.db';
+
+/**
+ * A fresh install in Node: the built content, real SQLite, and fakes for the rest. Its storage
+ * outlives each `launch`, as a phone's does when the app is killed.
+ */
+export function createTestDevice(overrides: Partial<Services> = {}) {
+  const databases = { content: openNodeDatabase(BUILT_CONTENT_PATH), progress: openNodeDatabase() };
+  const clock = createFakeClock();
+  const fakes = {
+    clock,
+    connectivity: createFakeConnectivity(),
+    links: createFakeLinks(),
+    speech: createFakeSpeechEngine(),
+    billing: createFakeBilling({ clock, createId: randomUUID }),
+  };
+  const services: Services = {
+    ...fakes,
+    openDatabases: async () => databases,
+    keyValueStore: createFakeKeyValueStore(),
+    secureStore: createFakeKeyValueStore(),
+    createId: randomUUID,
+    getRandom: createSeededRandom(1),
+    ...overrides,
+  };
+
+  return { ...fakes, databases, services, launch: async () => (await launchApp(services)).storage };
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
