@@ -15,6 +15,7 @@ import { NotFoundScreen } from '../screens/errors/NotFoundScreen';
 import { hazardScreens } from '../screens/hazard/routes';
 import { informationScreens } from '../screens/information/routes';
 import { planScreens } from '../screens/plan/routes';
+import { progressScreens } from '../screens/progress/routes';
 import { PurchaseSheetProvider } from '../screens/purchases/PurchaseSheetProvider';
 import { purchaseScreens } from '../screens/purchases/routes';
 import { quizScreens } from '../screens/quiz/routes';
@@ -53,6 +54,7 @@ export function RootNavigator({ onReady, children }: RootNavigatorProps) {
           {hazardScreens}
           {revisionScreens}
           {planScreens}
+          {progressScreens}
           {studyScreens}
           {informationScreens}
           {accountScreens}

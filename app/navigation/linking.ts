@@ -7,6 +7,7 @@ import { casePaths } from '../screens/cases/routes';
 import { hazardPaths } from '../screens/hazard/routes';
 import { informationPaths } from '../screens/information/routes';
 import { planPaths } from '../screens/plan/routes';
+import { progressPaths } from '../screens/progress/routes';
 import { purchasePaths } from '../screens/purchases/routes';
 import { quizPaths } from '../screens/quiz/routes';
 import { revisionPaths } from '../screens/revision/routes';
@@ -37,6 +38,7 @@ export function createLinkingOptions(): LinkingOptions<RootStackParamList> {
         ...hazardPaths,
         ...revisionPaths,
         ...planPaths,
+        ...progressPaths,
         ...studyPaths,
         ...informationPaths,
         ...accountPaths,

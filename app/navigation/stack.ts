@@ -9,6 +9,7 @@ import type { CaseParamList } from '../screens/cases/routes';
 import type { HazardParamList } from '../screens/hazard/routes';
 import type { InformationParamList } from '../screens/information/routes';
 import type { PlanParamList } from '../screens/plan/routes';
+import type { ProgressParamList } from '../screens/progress/routes';
 import type { PurchaseParamList } from '../screens/purchases/routes';
 import type { QuizParamList } from '../screens/quiz/routes';
 import type { RevisionParamList } from '../screens/revision/routes';
@@ -31,6 +32,7 @@ export type RootStackParamList = {
   HazardParamList &
   RevisionParamList &
   PlanParamList &
+  ProgressParamList &
   StudyParamList &
   InformationParamList &
   AccountParamList &

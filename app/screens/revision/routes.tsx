@@ -3,7 +3,6 @@ import type { ScreenPaths } from '@/app/navigation/stack';
 export type RevisionParamList = {
   Search: undefined;
   CustomPractice: undefined;
-  Progress: undefined;
 };
 
 export const revisionPaths: ScreenPaths = {};

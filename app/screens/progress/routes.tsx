@@ -1,0 +1,9 @@
+import type { ScreenPaths } from '@/app/navigation/stack';
+
+export type ProgressParamList = {
+  Progress: undefined;
+};
+
+export const progressPaths: ScreenPaths = {};
+
+export const progressScreens = <></>;
