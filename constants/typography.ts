@@ -26,6 +26,7 @@ export const TYPE_SCALE = {
   heading: { fontFamily: semibold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 24 },
   bodyStrong: { fontFamily: semibold, fontSize: 16, lineHeight: 22 },
+  rowTitle: { fontFamily: semibold, fontSize: 15, lineHeight: 20 },
   secondary: { fontFamily: regular, fontSize: 14, lineHeight: 20 },
   secondaryStrong: { fontFamily: semibold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: regular, fontSize: 12, lineHeight: 16 },

@@ -7,7 +7,7 @@ export interface OptionNote {
 }
 
 export interface Feedback {
-  isCorrect: boolean;
+  outcome: 'right' | 'wrong' | 'unanswered';
   verdict: string;
   sentences: string[];
   chosenNote: OptionNote | null;
@@ -21,7 +21,7 @@ export function getFeedback(question: Question, chosenIndex: number | null): Fee
     text: note.replace(/^Right\.\s+/, ''),
   }));
   return {
-    isCorrect: chosenIndex === question.correctIndex,
+    outcome: getOutcome(question, chosenIndex),
     verdict: getVerdict(question, chosenIndex),
     sentences: splitSentences(question.explanation),
     chosenNote: notes.find((note) => note.optionIndex === chosenIndex) ?? null,
@@ -31,6 +31,11 @@ export function getFeedback(question: Question, chosenIndex: number | null): Fee
 
 function getVerdict({ correctIndex }: Question, chosenIndex: number | null): string {
   if (chosenIndex === correctIndex) return 'Correct';
-  const outcome = chosenIndex === null ? 'Not answered' : 'Not quite';
-  return `${outcome}. The answer is ${getOptionLetter(correctIndex)}`;
+  const answer = `The answer is ${getOptionLetter(correctIndex)}`;
+  return chosenIndex === null ? answer : `Not quite. ${answer}`;
+}
+
+function getOutcome({ correctIndex }: Question, chosenIndex: number | null): Feedback['outcome'] {
+  if (chosenIndex === null) return 'unanswered';
+  return chosenIndex === correctIndex ? 'right' : 'wrong';
 }

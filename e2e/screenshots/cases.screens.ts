@@ -27,8 +27,9 @@ test('case mocks', async ({ app, capture }) => {
   await app.tap(/^Case mock 1 /);
   await capture('case-mock-start');
   await app.tap('Start mock');
-  await capture('case-mock-question');
+  await capture('case-mock-scenario');
   await app.answerQuestions({ count: 3, correctCount: 2 });
+  await capture('case-mock-question');
   await app.submitMock({ hasUnanswered: true });
   await capture('case-mock-result');
 });

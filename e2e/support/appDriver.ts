@@ -43,7 +43,9 @@ export function createAppDriver(page) {
 
     async getCurrentQuestion() {
       const group = page.getByRole('radiogroup', { name: 'Answers' });
-      await group.waitFor();
+      const scenarioButton = getButton('Go to the question');
+      await group.or(scenarioButton).waitFor();
+      if (await scenarioButton.isVisible()) await scenarioButton.click();
       const shown = await group.evaluate((element) => ({
         text: element.parentElement.innerText,
         labels: [...element.children].map((option) => option.ariaLabel),

@@ -24,7 +24,6 @@ const EXPLANATION_ENTRANCE = FadeInDown.duration(MOTION_DURATION_MS);
 export interface QuestionPageProps {
   question: Question;
   scenario?: string;
-  isScenarioOpenAtFirst?: boolean;
   label: string;
   answer: Pick<Answer, 'chosenIndex' | 'flagged'>;
   isMarked: boolean;
@@ -80,9 +79,7 @@ export function QuestionPage(props: QuestionPageProps) {
         {!onToggleFlag && <BookmarkButton questionId={question.id} />}
       </View>
       {notice}
-      {scenarioProps && !isTablet && (
-        <Scenario {...scenarioProps} isCollapsible isOpenAtFirst={props.isScenarioOpenAtFirst} />
-      )}
+      {scenarioProps && !isTablet && <Scenario {...scenarioProps} isCollapsible />}
       <QuestionCard
         question={question}
         chosenIndex={answer.chosenIndex}

@@ -1,15 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { ActionButton } from '@/components/Buttons/ActionButton';
 import { IconButton } from '@/components/Buttons/IconButton';
 import { TextButton } from '@/components/Buttons/TextButton';
 import { Screen } from '@/components/Layout/Screen';
+import { ScreenBody } from '@/components/Layout/ScreenBody';
 import { ScreenFooter } from '@/components/Layout/ScreenFooter';
 import { MockClock } from '@/components/Quiz/MockClock';
 import { QuizHeader } from '@/components/Quiz/QuizHeader';
 import { useServices } from '@/context/ServicesContext';
 import { useContent } from '@/context/StorageContext';
+import { useTheme } from '@/context/ThemeContext';
 import { isAnswered, isMockKind } from '@/domain/attempts/attempt';
 import { getAttemptTitle } from '@/domain/attempts/attemptTitle';
 import { useQuizController } from '@/hooks/quiz/useQuiz';
@@ -19,6 +22,7 @@ import type { Quiz } from '@/services/quiz/loadQuiz';
 import { LeaveMockGuard } from './LeaveMockGuard';
 import { QuestionPage } from './QuestionPage';
 import { ReviewSheet } from './ReviewSheet';
+import { Scenario } from './Scenario';
 
 export function QuizRunner({ quiz }: { quiz: Quiz }) {
   const navigation = useNavigation();
@@ -26,6 +30,8 @@ export function QuizRunner({ quiz }: { quiz: Quiz }) {
   const { clock } = useServices();
   const playHaptic = useHaptics();
   const { attempt, controller } = useQuizController(quiz.attempt);
+  const { isTablet } = useTheme();
+  const [readCaseIds, setReadCaseIds] = useState<string[]>([]);
   const [isReviewOpen, setIsReviewOpen] = useState(false);
 
   const { id: attemptId, state, answers, currentIndex, deadlineAt } = attempt;
@@ -43,9 +49,17 @@ export function QuizRunner({ quiz }: { quiz: Quiz }) {
   const position = `${currentIndex + 1} of ${answers.length}`;
   const title = getAttemptTitle(attempt, content);
   const finish = isMock ? () => setIsReviewOpen(true) : controller.submit;
-  // A practice case has just shown its scenario on a screen of its own.
-  const isNewScenario =
-    attempt.kind !== 'caseStudy' && answers[currentIndex - 1]?.caseId !== answer.caseId;
+  const { caseId } = question;
+  const scenario = quiz.scenariosByCaseId[caseId ?? ''];
+  // A practice case has just shown its scenario, and a tablet shows it beside the question.
+  const isScenarioDue =
+    attempt.kind !== 'caseStudy' &&
+    !isTablet &&
+    !answers.some((other) => other.caseId === caseId && isAnswered(other));
+  const newScenario =
+    isScenarioDue && caseId !== null && scenario !== undefined && !readCaseIds.includes(caseId)
+      ? { caseId, text: scenario }
+      : null;
 
   const chooseOption = (optionIndex: number) => {
     void controller.chooseOption(question, optionIndex);
@@ -53,6 +67,16 @@ export function QuizRunner({ quiz }: { quiz: Quiz }) {
     else playHaptic(optionIndex === question.correctIndex ? 'success' : 'error');
   };
 
+  const getForwardAction = () => {
+    if (newScenario) {
+      const markRead = () => setReadCaseIds([...readCaseIds, newScenario.caseId]);
+      return { label: 'Go to the question', onPress: markRead };
+    }
+    if (isLast) return { label: isMock ? 'Review' : 'See results', onPress: finish };
+    return { label: 'Next', onPress: () => controller.moveBy(1) };
+  };
+
+  const practiceLabel = attempt.kind === 'caseStudy' ? 'Case study' : title;
   const mockTitle =
     deadlineAt === null ? (
       title
@@ -74,17 +98,25 @@ export function QuizRunner({ quiz }: { quiz: Quiz }) {
           )
         }
       />
-      <QuestionPage
-        key={question.id}
-        question={question}
-        scenario={quiz.scenariosByCaseId[question.caseId ?? '']}
-        isScenarioOpenAtFirst={isNewScenario}
-        label={isMock ? `Question ${position}` : title}
-        answer={answer}
-        isMarked={!isMock && isAnswered(answer)}
-        onChoose={chooseOption}
-        onToggleFlag={isMock ? controller.toggleFlag : undefined}
-      />
+      {newScenario ? (
+        <ScreenBody key={newScenario.caseId}>
+          <AppText variant="secondary" color="textMuted">
+            Read this before question {position}
+          </AppText>
+          <Scenario {...newScenario} />
+        </ScreenBody>
+      ) : (
+        <QuestionPage
+          key={question.id}
+          question={question}
+          scenario={scenario}
+          label={isMock ? `Question ${position}` : practiceLabel}
+          answer={answer}
+          isMarked={!isMock && isAnswered(answer)}
+          onChoose={chooseOption}
+          onToggleFlag={isMock ? controller.toggleFlag : undefined}
+        />
+      )}
       <ScreenFooter
         secondary={
           <ActionButton
@@ -94,13 +126,7 @@ export function QuizRunner({ quiz }: { quiz: Quiz }) {
             onPress={() => controller.moveBy(-1)}
           />
         }
-        primary={
-          isLast ? (
-            <ActionButton label={isMock ? 'Review' : 'See results'} onPress={finish} />
-          ) : (
-            <ActionButton label="Next" onPress={() => controller.moveBy(1)} />
-          )
-        }
+        primary={<ActionButton {...getForwardAction()} />}
       />
       {isMock && <LeaveMockGuard attempt={attempt} onAbandon={controller.abandon} />}
       {isReviewOpen && (

@@ -9,6 +9,7 @@ import { ScreenBody } from '@/components/Layout/ScreenBody';
 import { ScreenFooter } from '@/components/Layout/ScreenFooter';
 import { QuizHeader } from '@/components/Quiz/QuizHeader';
 import { useContent } from '@/context/StorageContext';
+import { isAnswered } from '@/domain/attempts/attempt';
 import { filterAnswers } from '@/domain/attempts/results';
 import { getGroupTitle, getQuestionRevision } from '@/domain/content/contentIndex';
 import { useSubmittedQuiz } from '@/hooks/quiz/useSubmittedQuiz';
@@ -34,6 +35,8 @@ export function ReviewQuestionScreen({ route, navigation }: ScreenProps<'ReviewQ
   const question = questionsById.get(answer.questionId);
   const isChanged = getQuestionRevision(content, answer) === 'changed';
   const scoreNote = `You got it ${answer.correct ? 'right' : 'wrong'} at the time, and your score stands.`;
+  const unansweredNote = isAnswered(answer) ? null : "You didn't answer this question.";
+  const note = isChanged ? `This question has since changed. ${scoreNote}` : unansweredNote;
   const moveBy = (step: number) =>
     setOffset((previous) => (answers[firstIndex + previous + step] ? previous + step : previous));
 
@@ -50,15 +53,9 @@ export function ReviewQuestionScreen({ route, navigation }: ScreenProps<'ReviewQ
           scenario={scenariosByCaseId[question.caseId ?? '']}
           label={getGroupTitle(content, question) ?? ''}
           // The stored choice refers to options that may no longer be the same.
-          answer={isChanged ? { ...answer, chosenIndex: question.correctIndex } : answer}
+          answer={isChanged ? { ...answer, chosenIndex: null } : answer}
           isMarked
-          notice={
-            isChanged && (
-              <Notice
-                message={`This question has changed, and this is its new answer. ${scoreNote}`}
-              />
-            )
-          }
+          notice={note !== null && <Notice message={note} />}
         />
       ) : (
         <ScreenBody>

@@ -10,12 +10,11 @@ export interface ScenarioProps {
   caseId: string;
   text: string;
   isCollapsible?: boolean;
-  isOpenAtFirst?: boolean;
 }
 
-export function Scenario({ caseId, text, isCollapsible, isOpenAtFirst = false }: ScenarioProps) {
+export function Scenario({ caseId, text, isCollapsible }: ScenarioProps) {
   const { casesById } = useContent();
-  const [isOpen, setIsOpen] = useState(isOpenAtFirst);
+  const [isOpen, setIsOpen] = useState(false);
   const sentences = splitSentences(text);
   const readAloud = useReadAloud(sentences);
   const isExpanded = !isCollapsible || isOpen || readAloud.activeIndex !== null;
@@ -27,6 +26,7 @@ export function Scenario({ caseId, text, isCollapsible, isOpenAtFirst = false }:
 
   return (
     <>
+      {!isCollapsible && <SpeechUnavailableNotice readAloud={readAloud} />}
       <ScenarioCard
         title={casesById.get(caseId)?.title ?? 'Scenario'}
         sentences={sentences}
@@ -34,7 +34,6 @@ export function Scenario({ caseId, text, isCollapsible, isOpenAtFirst = false }:
         isExpanded={isExpanded}
         onToggle={isCollapsible ? toggleScenario : undefined}
       />
-      {isExpanded && <SpeechUnavailableNotice readAloud={readAloud} />}
     </>
   );
 }

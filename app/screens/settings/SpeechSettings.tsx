@@ -34,7 +34,7 @@ export function SpeechSettings() {
         />
       </View>
       <TextButton
-        icon={isSpeaking ? 'square' : 'volume-2'}
+        icon={isSpeaking ? 'volume-x' : 'volume-2'}
         label={isSpeaking ? 'Stop the sample' : 'Play a sample'}
         disabled={readAloud.availability === 'checking'}
         onPress={readAloud.toggle}

@@ -21,7 +21,7 @@ export function AccordionRow({ title, icon, isOpenAtFirst = false, children }: A
     <View>
       <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.header}>
         <IconTile name={icon} />
-        <AppText variant="bodyStrong" style={styles.title}>
+        <AppText variant="rowTitle" style={styles.title}>
           {title}
         </AppText>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} color="textMuted" />

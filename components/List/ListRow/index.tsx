@@ -39,11 +39,11 @@ export function ListRow(props: ListRowProps) {
       {leading ?? (icon && !isStacked && <IconTile name={icon} tone={iconTone} />)}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={props.titleLineLimit} style={styles.title}>
+          <AppText variant="rowTitle" numberOfLines={props.titleLineLimit} style={styles.title}>
             {title}
           </AppText>
           {percentage !== null && (
-            <AppText variant="bodyStrong" color={TONE_COLORS[tone].text} tabular>
+            <AppText variant="rowTitle" color={TONE_COLORS[tone].text} tabular>
               {percentage}%
             </AppText>
           )}

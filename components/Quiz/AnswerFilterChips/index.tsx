@@ -27,6 +27,7 @@ export function AnswerFilterChips(props: AnswerFilterChipsProps) {
       }))}
       selectedValue={selectedFilter}
       onSelect={onSelect}
+      isScrollable={filters.length > 3}
     />
   );
 }

@@ -69,14 +69,12 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
     borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.borderStrong,
+    borderColor: colors.border,
   },
   answeredCell: {
     backgroundColor: colors.primarySurface,
-    borderColor: colors.primarySurface,
-    borderStyle: 'solid',
+    borderColor: colors.primary,
   },
-  currentCell: { borderWidth: 2, borderColor: colors.text, borderStyle: 'solid' },
+  currentCell: { borderWidth: 2, borderColor: colors.text },
   flag: { position: 'absolute', top: 3, right: 4 },
 }));

@@ -14,6 +14,12 @@ import type { Feedback } from '@/domain/attempts/feedback';
 import { getOptionLetter, type Question } from '@/domain/content/question';
 import type { ReadAloud } from '@/domain/speech/readAloud';
 
+const OUTCOME_APPEARANCES = {
+  right: { icon: 'check-circle', color: 'success' },
+  wrong: { icon: 'x-circle', color: 'danger' },
+  unanswered: { icon: 'info', color: 'primary' },
+} as const;
+
 export interface ExplanationCardProps {
   question: Question;
   feedback: Feedback;
@@ -26,10 +32,10 @@ export interface ExplanationCardProps {
 
 export function ExplanationCard(props: ExplanationCardProps) {
   const { question, feedback, readAloud, studyTopicTitle, onOpenStudyTopic, onReport } = props;
-  const { isCorrect, verdict, sentences, chosenNote, otherNotes } = feedback;
+  const { outcome, verdict, sentences, chosenNote, otherNotes } = feedback;
   const styles = useStyles();
   const [areOtherNotesShown, setAreOtherNotesShown] = useState(false);
-  const verdictColor = isCorrect ? 'success' : 'danger';
+  const { icon, color: verdictColor } = OUTCOME_APPEARANCES[outcome];
   const sentenceIndex = readAloud.activeIndex === null ? null : readAloud.activeIndex - 1;
   useAnnouncement(verdict);
 
@@ -37,7 +43,7 @@ export function ExplanationCard(props: ExplanationCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Icon name={isCorrect ? 'check-circle' : 'x-circle'} color={verdictColor} />
+        <Icon name={icon} color={verdictColor} />
         <AppText variant="heading" color={verdictColor} style={styles.verdict}>
           {verdict}
         </AppText>

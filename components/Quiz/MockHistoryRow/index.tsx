@@ -14,6 +14,8 @@ export function MockHistoryRow({ attempt, onPress }: MockHistoryRowProps) {
   const isUnfinished = attempt.expiredWhileAway && !attempt.passed;
   return (
     <ListRow
+      icon={attempt.passed ? 'award' : 'file-text'}
+      iconTone={attempt.passed ? 'success' : 'neutral'}
       title={`${attempt.score}/${attempt.maxScore}`}
       subtitle={formatDateTime(attempt.startedAt)}
       trailing={

@@ -27,6 +27,6 @@ const styles = StyleSheet.create({
     maxWidth: WIDE_COLUMN_MAX_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.sm,
   },
 });

@@ -14,7 +14,7 @@ export function SpeakerButton({ readAloud, subject }: SpeakerButtonProps) {
   const isSpeaking = readAloud.activeIndex !== null;
   return (
     <IconButton
-      icon={isSpeaking ? 'square' : 'volume-2'}
+      icon="volume-2"
       label={isSpeaking ? 'Stop reading' : `Read ${subject} aloud`}
       color="primary"
       isActive={isSpeaking}

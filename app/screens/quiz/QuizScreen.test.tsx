@@ -1,0 +1,70 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { renderApp } from '@/dev/testing/renderApp';
+import { createTestDevice } from '@/dev/testing/testDevice';
+
+let device;
+
+async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await act(async () => undefined);
+}
+
+function emitAppState(state) {
+  const changeCalls = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  return act(async () => changeCalls.forEach(([, listener]) => listener(state)));
+}
+
+beforeEach(async () => {
+  AppState.addEventListener.mockClear();
+  device = createTestDevice();
+  await renderApp(device);
+  await press('Try free questions');
+});
+
+describe('while a question is read aloud', () => {
+  beforeEach(() => press('Read question aloud'));
+
+  test('the next segment follows the first', async () => {
+    await act(async () => device.speech.endUtterance('done'));
+    expect(device.speech.spokenTexts[1]).toMatch(/^A: /);
+  });
+
+  test.each(['Next', 'Close', 'Stop reading'])('%s stops the speech', async (buttonName) => {
+    expect(device.speech.isSpeaking()).toBe(true);
+    await press(buttonName);
+    expect(device.speech.isSpeaking()).toBe(false);
+  });
+
+  test('going to the background stops the speech', async () => {
+    await emitAppState('background');
+    expect(device.speech.isSpeaking()).toBe(false);
+  });
+});
+
+test('opening another screen stops the speech of an explanation', async () => {
+  await press(/^A\. /, 'radio');
+  await press('Read explanation aloud');
+  await press(/^Study: /);
+  expect(device.speech.isSpeaking()).toBe(false);
+});
+
+test('a report names the question and content version, and holds no answer', async () => {
+  await press(/^A\. /, 'radio');
+  await press('Report a problem');
+  const body = new URL(device.links.openedUrls[0]).searchParams.get('body');
+  expect(body.trim().split('\r\n')).toEqual([
+    '---',
+    expect.stringMatching(/^App version: /),
+    'Question: carrying-passengers-001',
+    expect.stringMatching(/^Content version: \w+$/),
+  ]);
+});
+
+test('the learner is told when an answer cannot be saved', async () => {
+  await screen.findByRole('radio', { name: /^A\. / });
+  await device.databases.progress.execute('PRAGMA query_only = ON');
+  await press(/^A\. /, 'radio');
+  expect(await screen.findByText(/We couldn't save that/)).toBeOnTheScreen();
+});
