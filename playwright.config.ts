@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
-import { PREVIEW_PORT, PREVIEW_URL } from './e2e/support/ports';
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/ports';
 
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -42,5 +42,14 @@ export default defineConfig({
   ],
   webServer: [
     { command: `sirv dev/dist --single --quiet --etag --port ${PREVIEW_PORT}`, url: PREVIEW_URL },
+    {
+      command: 'node --import tsx dev/startTestServer.ts',
+      cwd: 'server',
+      env: { PORT: String(API_PORT) },
+      url: `${API_URL}/health`,
+      timeout: 120_000,
+      // Gives the server time to drop its database.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
+    },
   ],
 });

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ToastHost } from '@/components/Feedback/ToastHost';
 import { PreferencesProvider } from '@/context/PreferencesContext';
+import { SessionContext } from '@/context/SessionContext';
 import { StorageContext } from '@/context/StorageContext';
 import { ThemeProvider } from '@/context/ThemeContext';
 import { createQueryClient } from '@/hooks/data/queryClient';
@@ -24,7 +25,7 @@ export function AppProviders({ launchState, children }: AppProvidersProps) {
           onSaveError={showSaveError}
         >
           <ThemeProvider>
-            {children}
+            <SessionContext value={launchState.session}>{children}</SessionContext>
             <ToastHost />
           </ThemeProvider>
         </PreferencesProvider>

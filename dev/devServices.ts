@@ -1,17 +1,18 @@
 import { createDeviceServices } from '@/services/deviceServices';
 import type { Services } from '@/services/services';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { createFakeBilling } from './fakes/fakeBilling';
+import { getDevApiUrl } from './getDevApiUrl';
 
 export function createDevServices() {
-  const deviceServices = createDeviceServices();
-  const fakeBilling = createFakeBilling(deviceServices);
-  const services: Services = {
-    ...deviceServices,
-    billing: fakeBilling,
+  const deviceServices = createDeviceServices({
     // The browser has no secure store.
-    secureStore: Platform.OS === 'web' ? deviceServices.keyValueStore : deviceServices.secureStore,
-  };
+    secureStore: Platform.OS === 'web' ? AsyncStorage : undefined,
+    getApiUrl: () => getDevApiUrl(AsyncStorage),
+  });
+  const fakeBilling = createFakeBilling(deviceServices);
+  const services: Services = { ...deviceServices, billing: fakeBilling };
   return { services, fakeBilling };
 }

@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { API_URL } from '@/config/environment';
+
+import { createServerServices } from './api/serverServices';
 import { unavailableBilling } from './billing/unavailableBilling';
 import { systemClock } from './clock';
 import { deviceConnectivity } from './connectivity';
@@ -10,11 +13,16 @@ import { deviceSpeechEngine } from './speech/deviceSpeechEngine';
 import { openDeviceDatabases } from './storage/deviceDatabases';
 import { deviceSecureStore } from './storage/deviceSecureStore';
 
-export function createDeviceServices(): Services {
+export function createDeviceServices({
+  secureStore = deviceSecureStore,
+  getApiUrl = async () => API_URL,
+} = {}): Services {
+  const serverServices = createServerServices(secureStore, getApiUrl);
   return {
+    ...serverServices,
     openDatabases: () => openDeviceDatabases(AsyncStorage),
     keyValueStore: AsyncStorage,
-    secureStore: deviceSecureStore,
+    secureStore,
     clock: systemClock,
     createId: randomUUID,
     getRandom: Math.random,

@@ -1,6 +1,7 @@
 import type { AccessState } from '@/domain/access/access';
 import type { Preferences } from '@/domain/preferences/preferences';
 
+import { openSessionService, type SessionService } from './account/sessionService';
 import { abandonOutdatedAttempts, submitExpiredAttempts } from './quiz/settleAttempts';
 import type { Services } from './services';
 import { openAppStorage, type AppStorage } from './storage/appStorage';
@@ -10,6 +11,7 @@ export interface LaunchState {
   storage: AppStorage;
   preferences: Preferences;
   access: AccessState;
+  session: SessionService;
 }
 
 /** Loads what the first screen needs. */
@@ -25,5 +27,6 @@ export async function launchApp(services: Services): Promise<LaunchState> {
     .then(() => abandonOutdatedAttempts(storage, now))
     .catch(() => undefined);
 
-  return { storage, preferences, access: await storage.access.getState() };
+  const session = await openSessionService(services, storage.progressDatabase);
+  return { storage, preferences, session, access: await storage.access.getState() };
 }

@@ -1,5 +1,8 @@
 import type { RandomSource } from '@/domain/attempts/questionSelection';
 
+import type { AccountApi } from './account/accountApi';
+import type { TokenStore } from './account/tokenStore';
+import type { ApiClient } from './api/apiClient';
 import type { Billing } from './billing/billing';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -7,6 +10,7 @@ import type { Links } from './links';
 import type { SpeechEngine } from './speech/speechEngine';
 import type { Databases } from './storage/deviceDatabases';
 import type { KeyValueStore } from './storage/keyValueStore';
+import type { SyncApi } from './sync/syncApi';
 
 /** Every outside dependency of the app. An entry point builds these and hands them to `App`. */
 export interface Services {
@@ -20,5 +24,9 @@ export interface Services {
   connectivity: Connectivity;
   links: Links;
   speech: SpeechEngine;
+  tokenStore: TokenStore;
+  api: ApiClient;
+  accountApi: AccountApi;
+  syncApi: SyncApi;
   billing: Billing;
 }

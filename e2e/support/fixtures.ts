@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { createAppDriver } from './appDriver';
 import { installFakeSpeechSynthesis } from './fakeSpeechSynthesis';
+import { API_URL } from './ports';
 
 export { expect };
 
@@ -17,6 +18,7 @@ export const test = base.extend({
     await page.addInitScript((scale) => {
       localStorage.preferences ??= JSON.stringify({ textScale: scale });
     }, textScale);
+    await page.addInitScript((url) => localStorage.setItem('devApiUrl', url), API_URL);
 
     await provide(createAppDriver(page));
     expect(pageErrors).toEqual([]);
