@@ -14,6 +14,8 @@ export interface Preferences {
   /** Multiplies the system's text size. */
   textScale: number;
   speechRate: number;
+  /** Whether the device's voice reads the captions of a study video. */
+  videoNarrationEnabled: boolean;
   hapticsEnabled: boolean;
   hasSeenHazardTutorial: boolean;
   testDates: TestDates;
@@ -24,6 +26,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   appearance: 'system',
   textScale: 1,
   speechRate: 1,
+  videoNarrationEnabled: true,
   hapticsEnabled: true,
   hasSeenHazardTutorial: false,
   testDates: { theory: null, hazard: null, caseStudies: null },

@@ -14,6 +14,10 @@ import { useAppStateChange } from '../useAppStateChange';
 
 const MISSING_VOICE_RECHECK_MS = 30_000;
 
+export function showSpeechError(): void {
+  showToast('error', "Read-aloud stopped. Check your device's speech settings.");
+}
+
 /** Returns undefined while the search runs, and null where the device has no voice. */
 export function useVoice(): Voice | null | undefined {
   const { speech } = useServices();
@@ -53,9 +57,7 @@ export function useReadAloud(segments: string[]): ReadAloud {
       setActiveIndex(index);
       const text = convertToSpokenText(segment);
       const outcome = await speech.speak(text, { voice: selectedVoice, rate: speechRate });
-      if (outcome === 'failed') {
-        showToast('error', "Read-aloud stopped. Check your device's speech settings.");
-      }
+      if (outcome === 'failed') showSpeechError();
       if (outcome !== 'done') break;
     }
     isReadingRef.current = false;
@@ -63,7 +65,7 @@ export function useReadAloud(segments: string[]): ReadAloud {
   }
 
   return {
-    availability: getAvailability(voice),
+    availability: getVoiceAvailability(voice),
     activeIndex,
     toggle() {
       if (isReadingRef.current) stop();
@@ -72,7 +74,7 @@ export function useReadAloud(segments: string[]): ReadAloud {
   };
 }
 
-function getAvailability(voice: Voice | null | undefined): ReadAloud['availability'] {
+export function getVoiceAvailability(voice: Voice | null | undefined): ReadAloud['availability'] {
   if (voice === undefined) return 'checking';
   return voice ? 'available' : 'unavailable';
 }
