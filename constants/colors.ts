@@ -1,4 +1,13 @@
+/** Video, and what is drawn over it, looks the same in both themes. */
+const videoColors = {
+  video: '#000000',
+  videoScrim: 'rgba(0, 0, 0, 0.72)',
+  videoFlag: '#FF5A4F',
+  onVideo: '#FFFFFF',
+};
+
 export const lightColors = {
+  ...videoColors,
   background: '#F5F8F8',
   surface: '#FFFFFF',
   surfaceMuted: '#EDF2F1',
@@ -31,6 +40,7 @@ export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {
+  ...videoColors,
   background: '#0B1413',
   surface: '#152120',
   surfaceMuted: '#20302E',
@@ -55,6 +65,24 @@ export const darkColors: Colors = {
   displayText: '#FFB627',
   displayTextMuted: '#B9C8C6',
   pictureSurface: '#FFFFFF',
+};
+
+/** The bands of a hazard's scoring window, by score. The highest stands out most. */
+export const SCORING_BAND_COLORS = {
+  light: {
+    5: { fill: '#004F49', text: '#FFFFFF' },
+    4: { fill: '#007D73', text: '#FFFFFF' },
+    3: { fill: '#2DBFB0', text: '#04211E' },
+    2: { fill: '#6EDDD1', text: '#04211E' },
+    1: { fill: '#A8EEE6', text: '#04211E' },
+  },
+  dark: {
+    5: { fill: '#A8EEE6', text: '#04211E' },
+    4: { fill: '#5FD9CC', text: '#04211E' },
+    3: { fill: '#22B0A2', text: '#04211E' },
+    2: { fill: '#007D73', text: '#FFFFFF' },
+    1: { fill: '#005F58', text: '#FFFFFF' },
+  },
 };
 
 export type Tone = 'primary' | 'success' | 'warning' | 'danger' | 'neutral';

@@ -7,6 +7,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useExpiredMockSubmission } from '@/hooks/quiz/useExpiredMockSubmission';
 
 import { createLinkingOptions } from './linking';
+import { getScreenOrientation } from './screenOrientation';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { accountScreens } from '../screens/account/routes';
@@ -47,7 +48,12 @@ export function RootNavigator({ onReady, children }: RootNavigatorProps) {
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <PurchaseSheetProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={() => ({
+            headerShown: false,
+            orientation: getScreenOrientation('portrait_up'),
+          })}
+        >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {quizScreens}
           {caseScreens}
