@@ -22,6 +22,7 @@ export const TYPE_SCALE = {
   score: { fontFamily: bold, fontSize: 44, lineHeight: 50, maxScale: 1 },
   title: { fontFamily: bold, fontSize: 28, lineHeight: 34, maxScale: 1.3 },
   destination: { fontFamily: dotMatrix, fontSize: 27, lineHeight: 32, maxScale: 1.2 },
+  headline: { fontFamily: bold, fontSize: 24, lineHeight: 30, maxScale: 1.4 },
   question: { fontFamily: semibold, fontSize: 20, lineHeight: 27, maxScale: 1.7 },
   heading: { fontFamily: semibold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 24 },

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { createFakeBilling } from './fakes/fakeBilling';
+import { createSelectableBilling } from './fakes/selectableBilling';
 import { getDevApiUrl } from './getDevApiUrl';
 
 export function createDevServices() {
@@ -12,7 +13,10 @@ export function createDevServices() {
     secureStore: Platform.OS === 'web' ? AsyncStorage : undefined,
     getApiUrl: () => getDevApiUrl(AsyncStorage),
   });
-  const fakeBilling = createFakeBilling(deviceServices);
-  const services: Services = { ...deviceServices, billing: fakeBilling };
-  return { services, fakeBilling };
+  const billing = createSelectableBilling(
+    deviceServices.billing,
+    createFakeBilling(deviceServices),
+  );
+  const services: Services = { ...deviceServices, billing };
+  return { services, billing };
 }

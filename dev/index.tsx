@@ -4,10 +4,10 @@ import { registerRootComponent } from 'expo';
 import { createDevServices } from './devServices';
 import { DeveloperMenu } from './menu/DeveloperMenu';
 
-const { services, fakeBilling } = createDevServices();
+const { services, billing } = createDevServices();
 
 registerRootComponent(() => (
   <App services={services}>
-    <DeveloperMenu fakeBilling={fakeBilling} />
+    <DeveloperMenu billing={billing} />
   </App>
 ));

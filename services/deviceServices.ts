@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { API_URL } from '@/config/environment';
 
 import { createServerServices } from './api/serverServices';
-import { unavailableBilling } from './billing/unavailableBilling';
+import { createDeviceBilling } from './billing/deviceBilling';
 import { systemClock } from './clock';
 import { deviceConnectivity } from './connectivity';
 import { deviceLinks } from './links';
@@ -29,6 +29,6 @@ export function createDeviceServices({
     connectivity: deviceConnectivity,
     links: deviceLinks,
     speech: deviceSpeechEngine,
-    billing: unavailableBilling,
+    billing: createDeviceBilling({ ...serverServices, secureStore }),
   };
 }

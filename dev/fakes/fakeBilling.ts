@@ -1,3 +1,5 @@
+import type { ModuleId } from '@/domain/access/access';
+import type { Entitlement } from '@/domain/access/entitlement';
 import type { Billing, PurchaseResult } from '@/services/billing/billing';
 import type { Services } from '@/services/services';
 
@@ -16,6 +18,25 @@ export function createFakeBilling({
   createId,
 }: Pick<Services, 'clock' | 'createId'>): FakeBilling {
   let outcome: FakeBillingOutcome = 'paid';
+  const entitlements: Entitlement[] = [];
+  const pendingModules = new Set<ModuleId>();
+
+  function addEntitlement(module: ModuleId): Entitlement {
+    const paymentId = `fake-${createId()}`;
+    const grantedAt = clock.getNow();
+    const entitlement: Entitlement = { module, source: 'purchase', paymentId, grantedAt };
+    entitlements.push(entitlement);
+    pendingModules.delete(module);
+    return entitlement;
+  }
+
+  /** A pending purchase is confirmed by the first check after the outcome becomes `paid`. */
+  async function recheck(): ReturnType<Billing['recheck']> {
+    if (outcome === 'offline' || outcome === 'unavailable') return { status: outcome };
+    if (outcome === 'paid') pendingModules.forEach(addEntitlement);
+    return { status: 'restored', entitlements: [...entitlements], refundedPaymentIds: [] };
+  }
+
   return {
     getOutcome: () => outcome,
     setOutcome(nextOutcome) {
@@ -26,13 +47,15 @@ export function createFakeBilling({
       return { status: 'priced', formattedPrice: PRICES[module] };
     },
     async buy(module) {
-      if (outcome !== 'paid') return { status: outcome };
-      const paymentId = `fake-${createId()}`;
-      const grantedAt = clock.getNow();
-      return { status: 'paid', entitlement: { module, source: 'purchase', paymentId, grantedAt } };
+      if (outcome === 'paid') return { status: 'paid', entitlement: addEntitlement(module) };
+      if (outcome === 'pending') pendingModules.add(module);
+      return { status: outcome };
     },
-    async restore() {
-      return { status: 'restored', entitlements: [] };
+    async restore(reference) {
+      return reference === undefined ? recheck() : { status: 'unknownReference' };
     },
+    recheck,
+    getOrders: async () => [],
+    handleSessionEvent: async () => undefined,
   };
 }

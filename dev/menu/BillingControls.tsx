@@ -1,24 +1,56 @@
 import { ChipGroup } from '@/components/Form/ChipGroup';
+import { SegmentedControl } from '@/components/Form/SegmentedControl';
 import { useState } from 'react';
 
-import type { FakeBilling, FakeBillingOutcome } from '../fakes/fakeBilling';
+import type { FakeBillingOutcome } from '../fakes/fakeBilling';
+import type { BillingSource, SelectableBilling } from '../fakes/selectableBilling';
 
-const OUTCOMES = ['paid', 'failed', 'cancelled', 'pending', 'offline', 'unavailable'] as const;
+const SOURCE_OPTIONS: { value: BillingSource; label: string }[] = [
+  { value: 'server', label: 'Server' },
+  { value: 'inMemory', label: 'In memory' },
+];
 
-export function BillingControls({ fakeBilling }: { fakeBilling: FakeBilling }) {
-  const [outcome, setOutcome] = useState(fakeBilling.getOutcome);
+const OUTCOMES: FakeBillingOutcome[] = [
+  'paid',
+  'failed',
+  'cancelled',
+  'pending',
+  'offline',
+  'unavailable',
+  'noBrowser',
+  'storageFailed',
+];
+
+export function BillingControls({ billing }: { billing: SelectableBilling }) {
+  const [source, setSource] = useState(billing.getSource);
+  const [outcome, setOutcome] = useState(billing.fakeBilling.getOutcome);
+
+  function selectSource(nextSource: BillingSource) {
+    billing.setSource(nextSource);
+    setSource(nextSource);
+  }
 
   function selectOutcome(nextOutcome: FakeBillingOutcome) {
-    fakeBilling.setOutcome(nextOutcome);
+    billing.fakeBilling.setOutcome(nextOutcome);
     setOutcome(nextOutcome);
   }
 
   return (
-    <ChipGroup
-      label="Purchase outcome"
-      options={OUTCOMES.map((value) => ({ value, label: value }))}
-      selectedValue={outcome}
-      onSelect={selectOutcome}
-    />
+    <>
+      <SegmentedControl
+        label="Billing source"
+        options={SOURCE_OPTIONS}
+        selectedValue={source}
+        onSelect={selectSource}
+      />
+      {source === 'inMemory' && (
+        <ChipGroup
+          label="Purchase outcome"
+          options={OUTCOMES.map((value) => ({ value, label: value }))}
+          selectedValue={outcome}
+          onSelect={selectOutcome}
+        />
+      )}
+    </>
   );
 }

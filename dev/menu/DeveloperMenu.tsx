@@ -10,12 +10,12 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { FakeBilling } from '../fakes/fakeBilling';
+import type { SelectableBilling } from '../fakes/selectableBilling';
 import { loadSampleProgress } from '../sampleProgress';
 import { unlockModules } from '../unlockModules';
 import { BillingControls } from './BillingControls';
 
-export function DeveloperMenu({ fakeBilling }: { fakeBilling: FakeBilling }) {
+export function DeveloperMenu({ billing }: { billing: SelectableBilling }) {
   const styles = useStyles();
   const storage = useStorage();
   const services = useServices();
@@ -52,7 +52,7 @@ export function DeveloperMenu({ fakeBilling }: { fakeBilling: FakeBilling }) {
             <ListRow icon="zap" title="Crash the app" onPress={() => setIsCrashRequested(true)} />
           </RowGroup>
           <SectionHeader title="Billing" />
-          <BillingControls fakeBilling={fakeBilling} />
+          <BillingControls billing={billing} />
         </Sheet>
       )}
     </>

@@ -21,8 +21,7 @@ import { createContentIndex, type ContentIndex } from '@/domain/content/contentI
 
 import type { Services } from '../services';
 import { createAccessStore, type AccessStore } from './accessStore';
-
-const DEVICE_ID_KEY = 'deviceId';
+import { getOrCreateDeviceId } from './deviceId';
 
 /** Everything stored on the device, opened once at launch. */
 export interface AppStorage {
@@ -46,7 +45,7 @@ type StorageServices = Pick<
 export async function openAppStorage(services: StorageServices): Promise<AppStorage> {
   const [databases, deviceId] = await Promise.all([
     services.openDatabases(),
-    getDeviceId(services),
+    getOrCreateDeviceId(services.secureStore, services.createId),
   ]);
   const contentRepository = createContentRepository(databases.content);
   const catalogue = await contentRepository.getCatalogue();
@@ -65,14 +64,4 @@ export async function openAppStorage(services: StorageServices): Promise<AppStor
     entitlements,
     access: createAccessStore(services.keyValueStore, entitlements),
   };
-}
-
-/** The secure store can fail after a keystore change. A new id costs less than a failed launch. */
-async function getDeviceId({ secureStore, createId }: StorageServices): Promise<string> {
-  const storedId = await secureStore.getItem(DEVICE_ID_KEY).catch(() => null);
-  if (storedId) return storedId;
-
-  const deviceId = createId();
-  await secureStore.setItem(DEVICE_ID_KEY, deviceId).catch(() => undefined);
-  return deviceId;
 }

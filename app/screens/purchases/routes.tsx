@@ -1,9 +1,15 @@
-import type { ScreenPaths } from '@/app/navigation/stack';
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
+
+import { RestorePurchasesScreen } from './RestorePurchasesScreen';
 
 export type PurchaseParamList = {
   RestorePurchases: undefined;
 };
 
-export const purchasePaths: ScreenPaths = {};
+export const purchasePaths: ScreenPaths = {
+  RestorePurchases: 'restore-purchases',
+};
 
-export const purchaseScreens = <></>;
+export const purchaseScreens = (
+  <Stack.Screen name="RestorePurchases" component={RestorePurchasesScreen} />
+);
