@@ -37,7 +37,7 @@ questions:
       - This allows one seat for the wheelchair instead of four.
       - This forgets the seats taken out of use.
     source: Good driving practice
-    studyTopicId: weights-and-dimensions
+    studyTopicId: passenger-safety-and-comfort
   - id: a-lift-on-the-express-2
     stem: What would the load on the lift be if the assistant rode with Gareth?
     options:
@@ -131,7 +131,7 @@ questions:
       - They would get in the way of the restraints.
       - Nobody can hold on to a load in a collision.
     source: PSV Conduct Regulations 1990, regulation 12(5)
-    studyTopicId: luggage-and-manual-handling
+    studyTopicId: accessibility
   - id: a-lift-on-the-express-7
     stem: What does Yasmin's stop count as?
     options:

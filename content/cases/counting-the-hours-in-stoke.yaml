@@ -130,7 +130,7 @@ questions:
       - That hides the symptom and leaves the cause.
       - Right. He should reach the pedals with his back supported.
     source: Good driving practice
-    studyTopicId: luggage-and-manual-handling
+    studyTopicId: medicals-and-eyesight
   - id: counting-the-hours-in-stoke-7
     stem: How would Idris best use his 30-minute break on Monday?
     options:

@@ -73,7 +73,7 @@ questions:
       - It has no limit on days of the week.
       - Right. She needs the full qualification to work abroad.
     source: Vehicle Drivers (Certificates of Professional Competence) Regulations 2007, regulation 4
-    studyTopicId: documents-and-licences
+    studyTopicId: how-the-tests-work
   - id: earning-while-she-learns-4
     stem: What would follow if Elif dropped the course in August, with her tests still to take?
     options:
@@ -92,7 +92,7 @@ questions:
       - She keeps the licence, but can't use it professionally.
       - It's granted only once.
     source: GOV.UK, Drive an HGV or bus professionally while you're training
-    studyTopicId: documents-and-licences
+    studyTopicId: how-the-tests-work
   - id: earning-while-she-learns-5
     stem: What should Elif do about the passenger on the back seat?
     options:

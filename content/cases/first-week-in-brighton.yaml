@@ -131,7 +131,7 @@ questions:
       - A driver waiting there might think he's turning and pull out.
       - Right. The signal then can't be mistaken for a turn.
     source: Highway Code rule 103
-    studyTopicId: junctions-and-level-crossings
+    studyTopicId: signs-and-markings
   - id: first-week-in-brighton-7
     stem: What should Patrick do when the teenager bangs on the bus?
     options:

@@ -111,7 +111,7 @@ questions:
       - That edge is marked in amber.
       - A slip road is marked off in green.
     source: Highway Code rule 132
-    studyTopicId: signs-and-markings
+    studyTopicId: speed-limits-and-motorways
   - id: fog-on-the-m11-6
     stem: If Rosa has been using her rear fog lights, what must she do near Harlow?
     options:
@@ -148,4 +148,4 @@ questions:
       - On a service like this, short operational statements are permitted.
       - Using a hand-held phone while driving is illegal.
     source: PSV Conduct Regulations 1990, regulation 4
-    studyTopicId: customer-service-and-conflict
+    studyTopicId: passenger-safety-and-comfort

@@ -38,7 +38,7 @@ questions:
       - A clear road isn't enough by itself.
       - It may be crossed to turn off or to pass a stationary vehicle.
     source: Highway Code rule 129
-    studyTopicId: signs-and-markings
+    studyTopicId: junctions-and-level-crossings
   - id: harvest-time-in-devon-2
     stem: What is the tractor probably about to do when it moves left?
     options:
@@ -76,7 +76,7 @@ questions:
       - A coach isn't a goods vehicle.
       - The coach is well over the bridge's limit.
     source: Highway Code, Traffic signs
-    studyTopicId: signs-and-markings
+    studyTopicId: weights-and-dimensions
   - id: harvest-time-in-devon-4
     stem: How should Ravi take the steep climb out of the valley?
     options:
@@ -133,7 +133,7 @@ questions:
       - A soft verge or hidden ditch could tip the coach.
       - It's on the wrong side and too small for him.
     source: Highway Code rule 155
-    studyTopicId: vulnerable-road-users
+    studyTopicId: junctions-and-level-crossings
   - id: harvest-time-in-devon-7
     stem: What may Ravi do at the mini-roundabout?
     options:

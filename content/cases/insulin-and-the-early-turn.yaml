@@ -149,7 +149,7 @@ questions:
       - Right. Dehydration is the likely cause.
       - Sugary drinks upset his glucose control.
     source: Good driving practice
-    studyTopicId: fatigue-alcohol-and-drugs
+    studyTopicId: medicals-and-eyesight
   - id: insulin-and-the-early-turn-8
     stem: How long does a bus licence like Darius's last before DVLA reviews it?
     options:

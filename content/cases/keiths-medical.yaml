@@ -130,4 +130,4 @@ questions:
       - Right. Both help his weight and his blood pressure.
       - Caffeine and sugar can raise his blood pressure.
     source: Good driving practice
-    studyTopicId: fatigue-alcohol-and-drugs
+    studyTopicId: medicals-and-eyesight

@@ -151,4 +151,4 @@ questions:
       - He should give way to anyone still crossing, even on green.
       - They're still on the crossing and could stop or turn back.
     source: Highway Code rules 194, 196 and 198
-    studyTopicId: vulnerable-road-users
+    studyTopicId: junctions-and-level-crossings

@@ -56,7 +56,7 @@ questions:
       - He shouldn't take her property, and she may need it.
       - That makes her safety depend on a stranger.
     source: Good driving practice
-    studyTopicId: customer-service-and-conflict
+    studyTopicId: children-and-seat-belts
   - id: night-bus-to-enfield-3
     stem: May Marcus sound his horn to move the taxi on?
     options:

@@ -111,7 +111,7 @@ questions:
       - A coach can't leave him enough room that way.
       - The horn isn't for moving people out of the way.
     source: Highway Code rule 129
-    studyTopicId: vulnerable-road-users
+    studyTopicId: junctions-and-level-crossings
   - id: over-the-pennines-to-alston-6
     stem: On the descent, which rev counter reading would need Leila to brake at once?
     options:

@@ -34,7 +34,7 @@ questions:
       - Right. That brings the load up to the 87 allowed.
       - This would put the bus four over its capacity.
     source: PSV Conduct Regulations 1990, regulation 6(1)
-    studyTopicId: weights-and-dimensions
+    studyTopicId: passenger-safety-and-comfort
   - id: rush-hour-in-reading-2
     stem: How should Tomasz answer the student?
     options:

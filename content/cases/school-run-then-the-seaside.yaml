@@ -167,4 +167,4 @@ questions:
       - She must stop whether or not a child is crossing yet.
       - Right. The sign itself requires her to stop.
     source: Highway Code rule 210
-    studyTopicId: vulnerable-road-users
+    studyTopicId: junctions-and-level-crossings

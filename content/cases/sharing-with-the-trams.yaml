@@ -37,7 +37,7 @@ questions:
       - Right. White light signals are for tram drivers.
       - Other traffic may be given a green before he is.
     source: Highway Code rules 300 and 301
-    studyTopicId: signs-and-markings
+    studyTopicId: junctions-and-level-crossings
   - id: sharing-with-the-trams-2
     stem: May Oscar follow the rails to the left?
     options:
@@ -56,7 +56,7 @@ questions:
       - A controller can't override a traffic sign.
       - It's prohibited however he drives.
     source: Highway Code rule 300
-    studyTopicId: signs-and-markings
+    studyTopicId: junctions-and-level-crossings
   - id: sharing-with-the-trams-3
     stem: What is the cyclist likely to do?
     options:
@@ -112,7 +112,7 @@ questions:
       - A tram is much wider than its rails.
       - That puts him even further into the tram's path.
     source: Highway Code rules 300 and 302
-    studyTopicId: blind-spots-and-parking
+    studyTopicId: junctions-and-level-crossings
   - id: sharing-with-the-trams-6
     stem: Why should Oscar allow extra stopping distance today?
     options:

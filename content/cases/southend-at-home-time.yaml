@@ -75,7 +75,7 @@ questions:
       - A horn doesn't make it legal.
       - Passing it is illegal at any speed.
     source: Highway Code rule 191
-    studyTopicId: vulnerable-road-users
+    studyTopicId: junctions-and-level-crossings
   - id: southend-at-home-time-4
     stem: What should Noor do at the puffin crossing?
     options:
@@ -94,7 +94,7 @@ questions:
       - The rear half of the bus would be across the crossing.
       - A puffin crossing has no flashing amber.
     source: Highway Code rules 192 and 199
-    studyTopicId: vulnerable-road-users
+    studyTopicId: junctions-and-level-crossings
   - id: southend-at-home-time-5
     stem: How should Noor respond to the ambulance?
     options:

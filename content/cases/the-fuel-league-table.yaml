@@ -129,7 +129,7 @@ questions:
       - Right. Spilt diesel leaves two wheels with almost no grip.
       - The danger is on the road surface.
     source: Highway Code, Annex 6
-    studyTopicId: vulnerable-road-users
+    studyTopicId: gears-and-fuel-saving
   - id: the-fuel-league-table-7
     stem: If the trainer is right about the tyre, what effect will it have?
     options:

@@ -37,7 +37,7 @@ questions:
       - Toxic loads show a skull and crossbones.
       - Right. A flame on red means flammable.
     source: Highway Code, Vehicle markings
-    studyTopicId: signs-and-markings
+    studyTopicId: breakdowns-fire-and-evacuation
   - id: the-overturned-tanker-2
     stem: How should Monique respond to the two who want to help?
     options:

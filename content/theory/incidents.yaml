@@ -314,7 +314,7 @@ questions:
       The impact may have shifted the track, and a train could be minutes away. The plate on the
       bridge gives a phone number and identifies the bridge, so that trains can be stopped.
     source: "Prevention of bridge strikes: good practice guide (Network Rail and DfT)"
-    studyTopicId: breakdowns-fire-and-evacuation
+    studyTopicId: low-bridges
   - id: incidents-024
     stem: A passenger has a deep, clean cut on his forearm that's bleeding heavily. What should you do first?
     options:

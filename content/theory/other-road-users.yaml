@@ -900,7 +900,7 @@ questions:
       amber. Red with amber still means stop, so wait for green and make sure that the crossing is
       clear.
     source: Highway Code rule 199
-    studyTopicId: vulnerable-road-users
+    studyTopicId: junctions-and-level-crossings
   - id: other-road-users-067
     stem: You're overtaking a cyclist in your 12-metre coach. When should you move back to the left?
     options:

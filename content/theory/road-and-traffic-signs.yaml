@@ -140,7 +140,7 @@ questions:
       can pass safely. On an open top, think about standing passengers and anything that they hold
       up.
     source: Highway Code, Traffic signs
-    studyTopicId: junctions-and-level-crossings
+    studyTopicId: low-bridges
   - id: road-and-traffic-signs-010
     stem: Why does this sign matter to the driver of a long, low-floor bus?
     imageAsset: sign-grounding.svg
@@ -780,7 +780,7 @@ questions:
       cycling, the blue circle marks a route for cycles only, and the blue rectangle shows a cycle
       lane.
     source: Highway Code, Traffic signs
-    studyTopicId: vulnerable-road-users
+    studyTopicId: signs-and-markings
   - id: road-and-traffic-signs-051
     stem: Why should you start easing off when you see this sign?
     imageAsset: sign-zebra-crossing.svg
@@ -795,7 +795,7 @@ questions:
       One figure walking between two rows of studs warns of a zebra crossing. Slowing early lets
       you stop smoothly for anyone waiting, without throwing your passengers forward.
     source: Highway Code, Traffic signs
-    studyTopicId: vulnerable-road-users
+    studyTopicId: signs-and-markings
   - id: road-and-traffic-signs-052
     stem: What should this sign lead you to expect?
     imageAsset: sign-frail-pedestrians.svg
@@ -810,7 +810,7 @@ questions:
       Frail pedestrians are likely to cross ahead. They may move slowly and misjudge your speed,
       so be ready to wait, and don't hurry them by revving or edging forward.
     source: Highway Code, Traffic signs
-    studyTopicId: vulnerable-road-users
+    studyTopicId: signs-and-markings
   - id: road-and-traffic-signs-053
     stem: Which sign warns of a level crossing with a barrier or gate?
     options:

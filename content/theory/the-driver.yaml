@@ -666,7 +666,7 @@ questions:
       Anyone can misjudge a gap. Rebuilding your stopping distance deals with the danger, whereas a
       bus looming in the mirror is intimidating and may fluster the driver into braking suddenly.
     source: Highway Code rule 147
-    studyTopicId: junctions-and-level-crossings
+    studyTopicId: vulnerable-road-users
   - id: the-driver-050
     stem: You used cannabis last night and now feel normal. What's the legal risk if you drive a bus today?
     options:
@@ -1157,7 +1157,7 @@ questions:
       you behind the wheel after a swerve or a first impact, when you may still be able to control
       the coach.
     source: Seat Belts (Amendment) Regulations 2006, regulation 12
-    studyTopicId: customer-service-and-conflict
+    studyTopicId: children-and-seat-belts
   - id: the-driver-086
     stem: You missed lunch and have a sandwich and a hot drink in the cab. When should you have them?
     options:

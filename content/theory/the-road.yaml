@@ -1421,7 +1421,7 @@ questions:
       clearance. If you're in any doubt about passing safely, contact the police or the tramway
       operator first.
     source: Highway Code rule 307
-    studyTopicId: junctions-and-level-crossings
+    studyTopicId: low-bridges
   - id: the-road-105
     stem: You need to pull up on a street with a tramway. Why must every part of your bus be outside the marked tram path?
     options:
