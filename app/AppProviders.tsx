@@ -5,7 +5,9 @@ import { ToastHost } from '@/components/Feedback/ToastHost';
 import { PreferencesProvider } from '@/context/PreferencesContext';
 import { SessionContext } from '@/context/SessionContext';
 import { StorageContext } from '@/context/StorageContext';
+import { SyncContext } from '@/context/SyncContext';
 import { ThemeProvider } from '@/context/ThemeContext';
+import { useAutomaticSync } from '@/hooks/account/useAutomaticSync';
 import { createQueryClient } from '@/hooks/data/queryClient';
 import { showSaveError } from '@/hooks/toasts';
 import type { LaunchState } from '@/services/launch';
@@ -17,6 +19,7 @@ export interface AppProvidersProps {
 
 export function AppProviders({ launchState, children }: AppProvidersProps) {
   const [queryClient] = useState(() => createQueryClient(launchState));
+  useAutomaticSync(launchState);
   return (
     <StorageContext value={launchState.storage}>
       <QueryClientProvider client={queryClient}>
@@ -25,7 +28,9 @@ export function AppProviders({ launchState, children }: AppProvidersProps) {
           onSaveError={showSaveError}
         >
           <ThemeProvider>
-            <SessionContext value={launchState.session}>{children}</SessionContext>
+            <SessionContext value={launchState.session}>
+              <SyncContext value={launchState.sync}>{children}</SyncContext>
+            </SessionContext>
             <ToastHost />
           </ThemeProvider>
         </PreferencesProvider>

@@ -6,12 +6,14 @@ import { abandonOutdatedAttempts, submitExpiredAttempts } from './quiz/settleAtt
 import type { Services } from './services';
 import { openAppStorage, type AppStorage } from './storage/appStorage';
 import { loadPreferences } from './storage/preferenceStore';
+import { createSyncEngine, type SyncEngine } from './sync/syncEngine';
 
 export interface LaunchState {
   storage: AppStorage;
   preferences: Preferences;
   access: AccessState;
   session: SessionService;
+  sync: SyncEngine;
 }
 
 /** Loads what the first screen needs. */
@@ -28,5 +30,6 @@ export async function launchApp(services: Services): Promise<LaunchState> {
     .catch(() => undefined);
 
   const session = await openSessionService(services, storage.progressDatabase);
-  return { storage, preferences, session, access: await storage.access.getState() };
+  const sync = createSyncEngine(services, storage.progressDatabase, session);
+  return { storage, preferences, session, sync, access: await storage.access.getState() };
 }

@@ -11,6 +11,8 @@ import { TileRow } from '@/components/Layout/TileRow';
 import { SPACING } from '@/constants/layout';
 import { NO_PASS_GUARANTEE } from '@/domain/content/provenance';
 
+import { AccountRow } from '../screens/account/AccountRow';
+
 const TILE_ROWS = [
   [
     { title: 'Study', icon: 'book-open', screen: 'Study' },
@@ -36,6 +38,7 @@ export function MoreTab() {
     <Screen>
       <ScreenBody>
         <TabHeader title="More" />
+        <AccountRow />
         {TILE_ROWS.map((tiles) => (
           <TileRow key={tiles[0].screen}>
             {tiles.map(({ title, icon, screen }) => (

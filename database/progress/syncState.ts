@@ -1,3 +1,5 @@
+import type { SyncSummary } from '@/domain/sync/syncStatus';
+
 import type { SqlExecutor } from '../sqlDatabase';
 
 export const SYNCED_TABLES = ['attempts', 'marks'] as const;
@@ -26,12 +28,6 @@ export async function startFullResync(transaction: SqlExecutor): Promise<void> {
   for (const table of SYNCED_TABLES) {
     await transaction.run(`UPDATE ${table} SET is_pending = ${PUSH_STATE.pending}`);
   }
-}
-
-export interface SyncSummary {
-  lastSyncedAt: number | null;
-  pendingCount: number;
-  rejectedCount: number;
 }
 
 export async function selectSyncSummary(

@@ -1,14 +1,18 @@
-import { useStorage } from '@/context/StorageContext';
-import { deleteLocalProgress } from '@/database/progress/resetProgress';
+import { useMutation } from '@tanstack/react-query';
+
+import { useSyncEngine } from '@/context/SyncContext';
 
 import { showSaveError, showToast } from '../toasts';
 
 export function useResetProgress() {
-  const { progressDatabase } = useStorage();
-  return function resetProgress() {
-    deleteLocalProgress(progressDatabase).then(
-      () => showToast('success', 'Your progress has been reset'),
-      showSaveError,
-    );
-  };
+  const sync = useSyncEngine();
+  const { mutate, isPending } = useMutation({
+    mutationFn: sync.resetProgress,
+    onSuccess() {
+      showToast('success', 'Your progress has been reset');
+      void sync.syncNow();
+    },
+    onError: showSaveError,
+  });
+  return { resetProgress: () => mutate(), isResetting: isPending };
 }

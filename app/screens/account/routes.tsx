@@ -1,10 +1,35 @@
-import type { ScreenPaths } from '@/app/navigation/stack';
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
 
+import { AccountScreen } from './AccountScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
+import { SignInScreen } from './SignInScreen';
+import { SignUpScreen } from './SignUpScreen';
+
+/** `email` carries what the learner has typed from one form to the next. */
 export type AccountParamList = {
   Account: undefined;
-  SignIn: undefined;
+  SignIn: { email?: string } | undefined;
+  SignUp: { email?: string } | undefined;
+  ForgotPassword: { email?: string } | undefined;
+  ResetPassword: { email: string };
+  DeleteAccount: undefined;
 };
 
-export const accountPaths: ScreenPaths = {};
+export const accountPaths: ScreenPaths = {
+  Account: 'account',
+  SignIn: 'account/sign-in',
+  SignUp: 'account/sign-up',
+};
 
-export const accountScreens = <></>;
+export const accountScreens = (
+  <>
+    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="SignIn" component={SignInScreen} />
+    <Stack.Screen name="SignUp" component={SignUpScreen} />
+    <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </>
+);

@@ -2,11 +2,14 @@ import { useState } from 'react';
 
 import { ListRow } from '@/components/List/ListRow';
 import { ConfirmSheet } from '@/components/Sheets/ConfirmSheet';
+import { useSession } from '@/context/SessionContext';
 import { useResetProgress } from '@/hooks/data/useResetProgress';
 
 export function ResetProgressRow() {
-  const resetProgress = useResetProgress();
+  const { resetProgress, isResetting } = useResetProgress();
+  const isSignedIn = useSession().status === 'signedIn';
   const [isConfirming, setIsConfirming] = useState(false);
+  const scope = isSignedIn ? 'in your account and on all your devices' : 'on this device';
 
   function confirmReset() {
     setIsConfirming(false);
@@ -19,13 +22,13 @@ export function ResetProgressRow() {
         icon="trash-2"
         iconTone="danger"
         title="Reset progress"
-        subtitle="Start again from nothing"
-        onPress={() => setIsConfirming(true)}
+        subtitle={isResetting ? 'Resetting…' : 'Start again from nothing'}
+        onPress={isResetting ? undefined : () => setIsConfirming(true)}
       />
       {isConfirming && (
         <ConfirmSheet
           title="Reset your progress?"
-          message="This clears your attempts, scores, bookmarks and ticks, and can't be undone. Your purchases and your count of free mocks stay as they are."
+          message={`This clears your attempts, scores, bookmarks and ticks ${scope}, and can't be undone. Your purchases and your count of free mocks stay as they are.`}
           confirmLabel="Reset progress"
           isDestructive
           onConfirm={confirmReset}
