@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { useTheme } from '@/context/ThemeContext';
 import { useExpiredMockSubmission } from '@/hooks/quiz/useExpiredMockSubmission';
 
-import { createLinkingOptions } from './linking';
+import { LINKING } from './linking';
 import { getScreenOrientation } from './screenOrientation';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -31,7 +31,6 @@ export interface RootNavigatorProps {
 
 export function RootNavigator({ onReady, children }: RootNavigatorProps) {
   const { colors, isDark } = useTheme();
-  const [linking] = useState(createLinkingOptions);
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   useExpiredMockSubmission();
 
@@ -41,7 +40,7 @@ export function RootNavigator({ onReady, children }: RootNavigatorProps) {
 
   return (
     <NavigationContainer
-      linking={linking}
+      linking={LINKING}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ formatter: () => 'Nearside' }}
       onReady={onReady}

@@ -1,5 +1,4 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
 
 import type { RootStackParamList } from './stack';
 import { accountPaths } from '../screens/account/routes';
@@ -17,35 +16,33 @@ import { studyPaths } from '../screens/study/routes';
 /** A development build opens with this link, and the checkout returns with that one. */
 const NON_SCREEN_LINK_PATTERN = /:\/\/\/?(expo-development-client|checkout)\b/;
 
-export function createLinkingOptions(): LinkingOptions<RootStackParamList> {
-  return {
-    prefixes: [createURL('/')],
-    filter: (url) => !NON_SCREEN_LINK_PATTERN.test(url),
-    config: {
-      initialRouteName: 'Tabs',
-      screens: {
-        Tabs: {
-          screens: {
-            Home: '',
-            Theory: 'theory',
-            Hazard: 'hazard',
-            CaseStudies: 'cases',
-            More: 'more',
-          },
+export const LINKING: LinkingOptions<RootStackParamList> = {
+  prefixes: ['nearside://'],
+  filter: (url) => !NON_SCREEN_LINK_PATTERN.test(url),
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Theory: 'theory',
+          Hazard: 'hazard',
+          CaseStudies: 'cases',
+          More: 'more',
         },
-        ...quizPaths,
-        ...casePaths,
-        ...hazardPaths,
-        ...revisionPaths,
-        ...planPaths,
-        ...progressPaths,
-        ...studyPaths,
-        ...informationPaths,
-        ...accountPaths,
-        ...purchasePaths,
-        ...settingsPaths,
-        NotFound: '*',
       },
+      ...quizPaths,
+      ...casePaths,
+      ...hazardPaths,
+      ...revisionPaths,
+      ...planPaths,
+      ...progressPaths,
+      ...studyPaths,
+      ...informationPaths,
+      ...accountPaths,
+      ...purchasePaths,
+      ...settingsPaths,
+      NotFound: '*',
     },
-  };
-}
+  },
+};
