@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { TabParamList } from './stack';
 import { TabBar } from './TabBar';
 import { CaseStudiesTab } from '../tabs/CaseStudiesTab';
+import { HazardTab } from '../tabs/HazardTab';
 import { HomeTab } from '../tabs/HomeTab';
 import { MoreTab } from '../tabs/MoreTab';
 import { TheoryTab } from '../tabs/TheoryTab';
@@ -17,6 +18,7 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Home" component={HomeTab} />
       <Tabs.Screen name="Theory" component={TheoryTab} />
+      <Tabs.Screen name="Hazard" component={HazardTab} />
       <Tabs.Screen name="CaseStudies" component={CaseStudiesTab} />
       <Tabs.Screen name="More" component={MoreTab} />
     </Tabs.Navigator>

@@ -1,0 +1,36 @@
+import type { ScreenProps } from '@/app/navigation/stack';
+import { ActionButton } from '@/components/Buttons/ActionButton';
+import { EmptyState } from '@/components/Feedback/EmptyState';
+import { Screen } from '@/components/Layout/Screen';
+import { ScreenHeader } from '@/components/Layout/ScreenHeader';
+import { RowList } from '@/components/List/RowList';
+import { MockHistoryRow } from '@/components/Quiz/MockHistoryRow';
+import { useHazardOverview } from '@/hooks/hazard/useHazardQueries';
+import { useOpenAttempt } from '@/hooks/quiz/useOpenAttempt';
+
+import { PendingScreen } from '../errors/PendingScreen';
+
+export function HazardPastMocksScreen({ navigation }: ScreenProps<'HazardPastMocks'>) {
+  const query = useHazardOverview();
+  const openAttempt = useOpenAttempt();
+  if (!query.data) return <PendingScreen query={query} />;
+
+  return (
+    <Screen>
+      <ScreenHeader title="Past hazard mocks" />
+      <RowList
+        items={query.data.pastMocks}
+        getKey={(mock) => mock.id}
+        renderRow={(mock) => <MockHistoryRow attempt={mock} onPress={() => openAttempt(mock)} />}
+        emptyState={
+          <EmptyState title="No mocks yet" message="Each mock you finish is kept here to review.">
+            <ActionButton
+              label="Start hazard mock"
+              onPress={() => navigation.replace('HazardMockStart')}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
