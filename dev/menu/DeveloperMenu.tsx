@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { SelectableBilling } from '../fakes/selectableBilling';
+import { loadSampleHazardProgress } from '../sampleHazardProgress';
 import { loadSampleProgress } from '../sampleProgress';
 import { unlockModules } from '../unlockModules';
 import { BillingControls } from './BillingControls';
@@ -48,6 +49,11 @@ export function DeveloperMenu({ billing }: { billing: SelectableBilling }) {
               icon="layers"
               title="Load 20,000 answers"
               onPress={() => loadSampleProgress(storage, services, 20_000).then(close)}
+            />
+            <ListRow
+              icon="alert-triangle"
+              title="Load hazard attempts"
+              onPress={() => loadSampleHazardProgress(storage, services, 2).then(close)}
             />
             <ListRow icon="zap" title="Crash the app" onPress={() => setIsCrashRequested(true)} />
           </RowGroup>
