@@ -1,0 +1,64 @@
+import { getAccessibleQuestions } from '@/domain/access/accessibleQuestions';
+import { getTrendAttempts } from '@/domain/attempts/history';
+import { CASE_SUBJECT_TITLES, type CaseSubject } from '@/domain/content/catalogue';
+import { collectEvidence, estimateMockScore } from '@/domain/estimate/mockEstimate';
+import { getCoverage } from '@/domain/statistics/coverage';
+import { getTopicStatistics } from '@/domain/statistics/topicStatistics';
+
+import { loadReviewCards } from '../review/reviewCards';
+import type { AppStorage } from '../storage/appStorage';
+
+const CHART_MOCK_COUNT = 10;
+
+/** Returns the latest mocks of `kind` that reflect ability, oldest first. */
+export async function loadMockHistory(
+  { attempts }: AppStorage,
+  kind: 'theoryMock' | 'caseMock' | 'hazardMock',
+) {
+  return getTrendAttempts(await attempts.getSummaries(kind), CHART_MOCK_COUNT);
+}
+
+export async function loadTheoryProgress(storage: AppStorage) {
+  const { content, statistics } = storage;
+  const [access, mocks, topicTotals, latestAnswers, cards] = await Promise.all([
+    storage.access.getState(),
+    loadMockHistory(storage, 'theoryMock'),
+    statistics.getTopicTotals(),
+    statistics.getLatestAnswers(),
+    loadReviewCards(storage),
+  ]);
+  const questions = getAccessibleQuestions(content, access);
+
+  const topics = getTopicStatistics(content, topicTotals).map(({ bank, percentage }) => ({
+    bank,
+    lifetimePercentage: percentage,
+    coverage: getCoverage(
+      questions.filter(({ bankId }) => bankId === bank.id),
+      latestAnswers,
+    ),
+  }));
+  return {
+    mocks,
+    estimate: estimateMockScore(collectEvidence(content.banks, questions, cards)),
+    topics: topics.filter(({ coverage }) => coverage.questionCount > 0),
+  };
+}
+
+export async function loadCaseProgress(storage: AppStorage) {
+  const { content, statistics } = storage;
+  const [access, mocks, latestAnswers] = await Promise.all([
+    storage.access.getState(),
+    loadMockHistory(storage, 'caseMock'),
+    statistics.getLatestAnswers(),
+  ]);
+  const questions = getAccessibleQuestions(content, access);
+
+  const subjects = (Object.keys(CASE_SUBJECT_TITLES) as CaseSubject[]).map((subject) => ({
+    subject,
+    coverage: getCoverage(
+      questions.filter(({ caseId }) => caseId && content.casesById.get(caseId)?.subject === subject),
+      latestAnswers,
+    ),
+  }));
+  return { mocks, subjects: subjects.filter(({ coverage }) => coverage.questionCount > 0) };
+}
