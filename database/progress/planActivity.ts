@@ -50,17 +50,19 @@ interface MockRow {
 export async function selectMockActivity(
   database: ProgressDatabase,
   today: CalendarDay,
+  deviceId: string,
 ): Promise<MockActivity[]> {
   const dayStart = getDayStart(today).getTime();
   const rows = await database.getAll<MockRow>(
     `SELECT kind, ref_id AS refId,
        MAX(finished_at) FILTER (WHERE finished_at < ?) AS earlierFinishedAt,
-       MAX(finished_at) AS lastFinishedAt, MAX(state = 'inProgress') AS isRunning
+       MAX(finished_at) AS lastFinishedAt,
+       MAX(state = 'inProgress' AND device_id = ?) AS isRunning
      FROM attempts
      WHERE kind IN ('theoryMock', 'hazardMock', 'caseMock') AND deleted_at IS NULL
        AND state != 'abandoned' AND expired_while_away = 0
      GROUP BY kind, ref_id`,
-    [dayStart],
+    [dayStart, deviceId],
   );
   return rows.map(({ kind, refId, earlierFinishedAt, lastFinishedAt, isRunning }) => ({
     kind,

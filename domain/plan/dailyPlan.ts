@@ -58,8 +58,8 @@ function getMockTask({ today, mocks }: PlanInput, tracks: Track[]): Task | null 
   if (!mock) return null;
 
   const { kind, refId } = mock;
-  const isDone = mocks.some((activity) => activity.kind === kind && activity.isSubmittedToday);
-  return { kind, refId, minutes: TASK_MINUTES[kind], isDone };
+  const activities = mocks.filter((activity) => activity.kind === kind);
+  return { kind, refId, minutes: TASK_MINUTES[kind], isDone: activities.some(({ isSubmittedToday }) => isSubmittedToday), isRunning: activities.some(({ isRunning }) => isRunning) };
 }
 
 function groupTasks(tasks: Task[]): PlanItem[] {

@@ -31,10 +31,10 @@ export function getItemTitle({ kind, tasks }: PlanItem): string {
 }
 
 /** Gives the time left and what comes next, such as "6 min · 1 of 3 done · Low bridges". */
-export function describeItem(item: PlanItem, content: ContentIndex): string {
+export function describeItem(item: PlanItem, content: ContentIndex): string | undefined {
   const { tasks, remainingTasks } = item;
   const [nextTask] = remainingTasks;
-  if (!nextTask) return 'Done';
+  if (!nextTask) return content.banksById.get(item.bankId ?? '')?.shortTitle;
 
   const doneCount = tasks.length - remainingTasks.length;
   return [

@@ -19,6 +19,7 @@ export interface MockActivity {
   /** The last day before today on which one was submitted. */
   earlierSubmittedDay: CalendarDay | null;
   isSubmittedToday: boolean;
+  /** Whether this device can resume one. */
   isRunning: boolean;
 }
 
@@ -50,6 +51,8 @@ export interface Task {
   bankId?: string;
   minutes: number;
   isDone: boolean;
+  /** Set for a mock only. */
+  isRunning?: boolean;
 }
 
 /** One row of the plan: the day's tasks of one kind, and for new questions, of one bank. */

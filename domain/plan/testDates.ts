@@ -1,4 +1,4 @@
-import { formatDaysAhead, parseIsoDate, type CalendarDay } from '../calendar/calendarDay';
+import { formatDaysAhead, formatShortDay, parseIsoDate, type CalendarDay } from '../calendar/calendarDay';
 import type { TestDates } from '../preferences/preferences';
 
 export type TestId = keyof TestDates;
@@ -46,4 +46,10 @@ export function describeCountdown(testDays: TestDays, today: CalendarDay): strin
   const sameDayCount = others.filter(({ daysLeft }) => daysLeft === nearest.daysLeft).length;
   const subject = [TEST_TITLES[nearest.testId], 'Two tests', 'All three tests'][sameDayCount];
   return `${subject} ${formatDaysAhead(nearest.daysLeft)}`;
+}
+
+/** Describes one test's date, such as "Thu 28 Jan · in 18 days". */
+export function describeTestDay(day: CalendarDay | null, today: CalendarDay): string {
+  if (day === null) return 'Add a date';
+  return `${formatShortDay(day)} · ${day < today ? 'this date has gone' : formatDaysAhead(day - today)}`;
 }

@@ -12,8 +12,9 @@ export function useOpenPlanItem(): (item: PlanItem) => void {
 
   return function openPlanItem({ kind, remainingTasks }) {
     const refIds = remainingTasks.map((task) => task.refId);
-    const [refId] = refIds;
-    if (refId === undefined) return;
+    const [nextTask] = remainingTasks;
+    if (!nextTask) return;
+    const { refId, isRunning } = nextTask;
 
     switch (kind) {
       case 'review':
@@ -30,7 +31,7 @@ export function useOpenPlanItem(): (item: PlanItem) => void {
       case 'clip':
         return navigation.navigate('HazardPlayer', { clipId: refId });
       case 'theoryMock':
-        return navigation.navigate('TheoryMock');
+        return isRunning ? startQuiz({ kind }) : navigation.navigate('TheoryMock');
       case 'hazardMock':
         return navigation.navigate('HazardMockStart');
       case 'caseMock':

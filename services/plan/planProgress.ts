@@ -14,12 +14,12 @@ export async function loadPlanProgress(
   storage: AppStorage,
   today: CalendarDay,
 ): Promise<PlanProgress> {
-  const { progressDatabase } = storage;
+  const { progressDatabase, deviceId } = storage;
   const [cards, readDays, clips, mocks] = await Promise.all([
     loadReviewCards(storage),
     selectReadDays(progressDatabase),
     selectClipActivity(progressDatabase, today),
-    selectMockActivity(progressDatabase, today),
+    selectMockActivity(progressDatabase, today, deviceId),
   ]);
   return { today, cards, readDays, clips, mocks };
 }

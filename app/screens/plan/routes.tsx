@@ -1,9 +1,18 @@
-import type { ScreenPaths } from '@/app/navigation/stack';
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
+
+import { PlanScreen } from './PlanScreen';
+import { TestDatesScreen } from './TestDatesScreen';
 
 export type PlanParamList = {
   Plan: undefined;
+  TestDates: undefined;
 };
 
-export const planPaths: ScreenPaths = {};
+export const planPaths: ScreenPaths = { Plan: 'plan', TestDates: 'plan/dates' };
 
-export const planScreens = <></>;
+export const planScreens = (
+  <>
+    <Stack.Screen name="Plan" component={PlanScreen} />
+    <Stack.Screen name="TestDates" component={TestDatesScreen} />
+  </>
+);

@@ -1,9 +1,11 @@
-import type { ScreenPaths } from '@/app/navigation/stack';
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
+
+import { ProgressScreen } from './ProgressScreen';
 
 export type ProgressParamList = {
   Progress: undefined;
 };
 
-export const progressPaths: ScreenPaths = {};
+export const progressPaths: ScreenPaths = { Progress: 'progress' };
 
-export const progressScreens = <></>;
+export const progressScreens = <Stack.Screen name="Progress" component={ProgressScreen} />;

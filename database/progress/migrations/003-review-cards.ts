@@ -25,7 +25,6 @@ export const reviewCardsMigration = `
 
   CREATE TRIGGER invalidate_card_after_delete AFTER DELETE ON answers WHEN OLD.is_counted = 1
   BEGIN
-    DELETE FROM review_cards WHERE question_id = OLD.question_id;
     INSERT INTO stale_review_cards VALUES (OLD.question_id) ON CONFLICT DO NOTHING;
   END;
 `;

@@ -1,0 +1,49 @@
+import { AppText } from '@/components/AppText';
+import { ActionButton } from '@/components/Buttons/ActionButton';
+import {
+  MockHistoryChart,
+  type MockHistoryChartProps,
+} from '@/components/Charts/MockHistoryChart';
+import { Card } from '@/components/Layout/Card';
+import { SectionHeader } from '@/components/Layout/SectionHeader';
+import type { MockKind } from '@/domain/plan/planTypes';
+import { useAccessGate } from '@/hooks/data/useAccess';
+
+export interface MockHistoryCardProps extends MockHistoryChartProps {
+  kind: MockKind;
+  onStart(): void;
+}
+
+export function MockHistoryCard({ kind, onStart, ...chartProps }: MockHistoryCardProps) {
+  const { isLocked, openWithAccess } = useAccessGate();
+  const { mocks, passMark, maxScore } = chartProps;
+  const passedCount = mocks.filter(({ passed }) => passed).length;
+
+  if (mocks.length > 0) {
+    return (
+      <>
+        <SectionHeader title="Recent mocks" trailing={`${passedCount} of ${mocks.length} passed`} />
+        <Card>
+          <MockHistoryChart {...chartProps} />
+        </Card>
+      </>
+    );
+  }
+  return (
+    <>
+      <SectionHeader title="Recent mocks" />
+      <Card>
+        <AppText variant="bodyStrong">No mocks yet</AppText>
+        <AppText variant="secondary" color="textMuted">
+          Your scores will show here against the pass mark of {passMark} out of {maxScore}.
+        </AppText>
+        <ActionButton
+          label="Take a mock test"
+          variant="secondary"
+          icon={isLocked({ kind }) ? 'lock' : undefined}
+          onPress={() => openWithAccess({ kind }, onStart)}
+        />
+      </Card>
+    </>
+  );
+}
