@@ -50,7 +50,11 @@ export function HomeTab() {
             />
             <TileRow>
               <LastMockCard lastMock={overview.lastMock} trendScores={overview.trendScores} />
-              <DueReviewsCard query={revisionQuery} queue={revisionDay?.reviewQueue ?? null} today={today} />
+              <DueReviewsCard
+                query={revisionQuery}
+                queue={revisionDay?.reviewQueue ?? null}
+                today={today}
+              />
             </TileRow>
             {todayCard}
             <WeakTopics weakTopics={overview.weakTopics} />

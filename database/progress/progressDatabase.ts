@@ -7,6 +7,8 @@ export interface ProgressDatabase {
   /** Runs several queries against one snapshot. */
   read<Result>(work: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
   write<Result>(work: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /** Writes derived data that can be rebuilt. It changes no progress, so it is not announced. */
+  writeCache<Result>(work: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each write, and returns a function that unsubscribes it. */
   subscribe(listener: () => void): () => void;
 }
@@ -24,6 +26,7 @@ export async function openProgressDatabase(database: SqlDatabase): Promise<Progr
       listeners.forEach((listener) => listener());
       return result;
     },
+    writeCache: database.runTransaction,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,8 +1,4 @@
-import {
-  createReviewCard,
-  type ReviewCard,
-  type ReviewCards,
-} from '@/domain/review/reviewCard';
+import { createReviewCard, type ReviewCard, type ReviewCards } from '@/domain/review/reviewCard';
 
 import type { ProgressDatabase } from './progressDatabase';
 

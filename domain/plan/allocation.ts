@@ -18,11 +18,15 @@ export function getRequiredMinutes(tracks: Track[], reviews: Task[]): number {
   const countedTopicIds = new Set<string>();
   let paceMinutes = 0;
   for (const { backlog, mocks, daysLeft } of tracks) {
-    const tasks = backlog.filter(({ refId, kind }) => kind !== 'study' || !countedTopicIds.has(refId));
+    const tasks = backlog.filter(
+      ({ refId, kind }) => kind !== 'study' || !countedTopicIds.has(refId),
+    );
     paceMinutes += (sumMinutes(tasks) + sumBy(mocks, ({ kind }) => TASK_MINUTES[kind])) / daysLeft;
     for (const { kind, refId } of tasks) if (kind === 'study') countedTopicIds.add(refId);
   }
-  return Math.ceil(paceMinutes + Math.max(sumMinutes(reviews), paceMinutes * EXPECTED_REVIEW_RATIO));
+  return Math.ceil(
+    paceMinutes + Math.max(sumMinutes(reviews), paceMinutes * EXPECTED_REVIEW_RATIO),
+  );
 }
 
 export interface AllocationInput {

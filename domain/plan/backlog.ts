@@ -65,7 +65,9 @@ export function getCaseBacklog(input: PlanInput, mockCount: number) {
         input.mocks.find(({ kind, refId }) => kind === 'caseMock' && refId === String(mock.mockNo))
           ?.earlierSubmittedDay ?? 0,
     }))
-    .sort((first, second) => first.lastDay - second.lastDay || second.newCaseCount - first.newCaseCount)
+    .sort(
+      (first, second) => first.lastDay - second.lastDay || second.newCaseCount - first.newCaseCount,
+    )
     .slice(0, mockCount);
   const reservedCaseIds = new Set(reservedMocks.flatMap(({ caseIds }) => caseIds));
 
@@ -91,7 +93,12 @@ export function getClipBacklog(input: PlanInput, hasMockAhead: boolean): Task[] 
   const clips = content.clips
     .filter(({ mockOnly }) => !mockOnly)
     .filter(({ id }) => !getMissingModule({ kind: 'hazard', refId: id }, access, content))
-    .map(({ id }) => ({ id, earlierBestScore: null, isWatchedToday: false, ...input.clips.get(id) }));
+    .map(({ id }) => ({
+      id,
+      earlierBestScore: null,
+      isWatchedToday: false,
+      ...input.clips.get(id),
+    }));
 
   const unseenClips = clips.filter(({ earlierBestScore }) => earlierBestScore === null);
   const lowScoringClips = clips.filter(

@@ -28,7 +28,10 @@ export function createDailyPlan(input: PlanInput, reviewQueue: ReviewQueue): Dai
   // A test that is today gets no new material and no mock, and limits the reviews to one round.
   const laterTests = tests.filter(({ daysLeft }) => daysLeft > 0);
   const isTestToday = laterTests.length < tests.length;
-  const reviews = createReviewTasks(reviewQueue).slice(0, isTestToday ? REVIEW_ROUND_SIZE : undefined);
+  const reviews = createReviewTasks(reviewQueue).slice(
+    0,
+    isTestToday ? REVIEW_ROUND_SIZE : undefined,
+  );
   const tracks = laterTests.map((test) => createTrack(input, test));
 
   const requiredMinutes = getRequiredMinutes(tracks, reviews);
@@ -59,7 +62,13 @@ function getMockTask({ today, mocks }: PlanInput, tracks: Track[]): Task | null 
 
   const { kind, refId } = mock;
   const activities = mocks.filter((activity) => activity.kind === kind);
-  return { kind, refId, minutes: TASK_MINUTES[kind], isDone: activities.some(({ isSubmittedToday }) => isSubmittedToday), isRunning: activities.some(({ isRunning }) => isRunning) };
+  return {
+    kind,
+    refId,
+    minutes: TASK_MINUTES[kind],
+    isDone: activities.some(({ isSubmittedToday }) => isSubmittedToday),
+    isRunning: activities.some(({ isRunning }) => isRunning),
+  };
 }
 
 function groupTasks(tasks: Task[]): PlanItem[] {

@@ -11,7 +11,9 @@ export function orderByLesson(input: PlanInput, getPractice: (bankId: string) =>
   const { content, readDays, today } = input;
   const weakBankIds = getWeakBankIds(input);
   const topics = [
-    ...weakBankIds.flatMap((id) => content.studyTopics.filter((topic) => topic.linkedBankId === id)),
+    ...weakBankIds.flatMap((id) =>
+      content.studyTopics.filter((topic) => topic.linkedBankId === id),
+    ),
     ...content.studyTopics.filter((topic) => !weakBankIds.includes(topic.linkedBankId)),
   ];
   const lastTopicIdByBankId = new Map(topics.map((topic) => [topic.linkedBankId, topic.id]));

@@ -1,4 +1,9 @@
-import { formatDaysAhead, formatShortDay, parseIsoDate, type CalendarDay } from '../calendar/calendarDay';
+import {
+  formatDaysAhead,
+  formatShortDay,
+  parseIsoDate,
+  type CalendarDay,
+} from '../calendar/calendarDay';
 import type { TestDates } from '../preferences/preferences';
 
 export type TestId = keyof TestDates;

@@ -56,7 +56,9 @@ export async function loadCaseProgress(storage: AppStorage) {
   const subjects = (Object.keys(CASE_SUBJECT_TITLES) as CaseSubject[]).map((subject) => ({
     subject,
     coverage: getCoverage(
-      questions.filter(({ caseId }) => caseId && content.casesById.get(caseId)?.subject === subject),
+      questions.filter(
+        ({ caseId }) => caseId && content.casesById.get(caseId)?.subject === subject,
+      ),
       latestAnswers,
     ),
   }));

@@ -48,7 +48,10 @@ export function PlanDetails({ plan, today, testDays, onEdit }: PlanDetailsProps)
         </View>
       </Card>
       {Object.values(testDays).includes(today) && (
-        <Notice icon="sun" message="Good luck today. Keep revision light, and take your photocard licence." />
+        <Notice
+          icon="sun"
+          message="Good luck today. Keep revision light, and take your photocard licence."
+        />
       )}
       {plan.items.length > 0 && (
         <RowGroup>
@@ -59,7 +62,12 @@ export function PlanDetails({ plan, today, testDays, onEdit }: PlanDetailsProps)
       )}
       {plan.requiredMinutes > dailyMinutes && <PaceNotice plan={plan} />}
       <RowGroup>
-        <ListRow icon="calendar" title="Dates and time" subtitle={`Up to ${formatMinutes(dailyMinutes)} a day`} onPress={onEdit} />
+        <ListRow
+          icon="calendar"
+          title="Dates and time"
+          subtitle={`Up to ${formatMinutes(dailyMinutes)} a day`}
+          onPress={onEdit}
+        />
       </RowGroup>
       <LockedModuleRows testDays={testDays} today={today} />
       {plan.laterMocks.length > 0 && (
@@ -79,7 +87,8 @@ export function PlanDetails({ plan, today, testDays, onEdit }: PlanDetailsProps)
         </>
       )}
       <AppText variant="secondary" color="textMuted" align="center">
-        Times are estimates. The plan is remade each day from what you’ve done, and can’t promise a pass.
+        Times are estimates. The plan is remade each day from what you’ve done, and can’t promise a
+        pass.
       </AppText>
     </>
   );

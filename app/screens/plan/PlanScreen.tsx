@@ -19,11 +19,18 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
     <Screen>
       <ScreenHeader
         title="Today’s plan"
-        trailing={<IconButton icon="sliders" label="Change dates and time" onPress={openTestDates} />}
+        trailing={
+          <IconButton icon="sliders" label="Change dates and time" onPress={openTestDates} />
+        }
       />
       <ScreenBody>
         {revisionDay.plan ? (
-          <PlanDetails plan={revisionDay.plan} today={today} testDays={testDays} onEdit={openTestDates} />
+          <PlanDetails
+            plan={revisionDay.plan}
+            today={today}
+            testDays={testDays}
+            onEdit={openTestDates}
+          />
         ) : (
           <EmptyState
             title="No test coming up"

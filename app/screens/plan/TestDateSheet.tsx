@@ -13,12 +13,29 @@ export interface TestDateSheetProps {
   onClose(): void;
 }
 
-export function TestDateSheet({ title, selectedDay, today, onChange, onClose }: TestDateSheetProps) {
+export function TestDateSheet({
+  title,
+  selectedDay,
+  today,
+  onChange,
+  onClose,
+}: TestDateSheetProps) {
   return (
     <Sheet title={title} onClose={onClose}>
-      <CalendarPicker selectedDay={selectedDay} today={today} maxDay={today + MAX_DAYS_TO_TEST} onSelect={onChange} />
+      <CalendarPicker
+        selectedDay={selectedDay}
+        today={today}
+        maxDay={today + MAX_DAYS_TO_TEST}
+        onSelect={onChange}
+      />
       {selectedDay !== null && (
-        <TextButton label="Remove date" color="danger" size="large" isCentered onPress={() => onChange(null)} />
+        <TextButton
+          label="Remove date"
+          color="danger"
+          size="large"
+          isCentered
+          onPress={() => onChange(null)}
+        />
       )}
     </Sheet>
   );

@@ -58,13 +58,20 @@ export function TestDatesScreen({ navigation }: ScreenProps<'TestDates'>) {
             />
           ))}
         </RowGroup>
-<RowGroup><ListRow title="Time each day" trailing={<Stepper
-          label="time each day"
-          value={dailyMinutes}
-          valueText={formatMinutes(dailyMinutes)}
-          {...DAILY_MINUTES_RANGE}
-          onChange={(minutes) => updatePreferences({ dailyMinutes: minutes })}
-        />} /></RowGroup>
+        <RowGroup>
+          <ListRow
+            title="Time each day"
+            trailing={
+              <Stepper
+                label="time each day"
+                value={dailyMinutes}
+                valueText={formatMinutes(dailyMinutes)}
+                {...DAILY_MINUTES_RANGE}
+                onChange={(minutes) => updatePreferences({ dailyMinutes: minutes })}
+              />
+            }
+          />
+        </RowGroup>
         {revisionDay?.plan && <PaceNotice plan={revisionDay.plan} />}
         <LockedModuleRows testDays={testDays} today={today} />
       </ScreenBody>

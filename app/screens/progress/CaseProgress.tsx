@@ -15,7 +15,8 @@ export function CaseProgress() {
   const query = useCaseProgress();
   if (!query.data) return <QueryStatus query={query} />;
 
-  const openCaseStudies = () => navigation.navigate('Tabs', { screen: 'CaseStudies' }, { pop: true });
+  const openCaseStudies = () =>
+    navigation.navigate('Tabs', { screen: 'CaseStudies' }, { pop: true });
   return (
     <>
       <MockHistoryCard

@@ -19,7 +19,13 @@ export interface CoverageSectionProps {
   children: ReactNode;
 }
 
-export function CoverageSection({ title, note, moduleId, lockedTitle, children }: CoverageSectionProps) {
+export function CoverageSection({
+  title,
+  note,
+  moduleId,
+  lockedTitle,
+  children,
+}: CoverageSectionProps) {
   const isOwned = useAccess().ownedModules.includes(moduleId);
   const openPurchaseSheet = useOpenPurchaseSheet();
   return (

@@ -41,7 +41,8 @@ function ScoreRange({ low, high, untriedTopicCount }: EstimateWithStatus<'ready'
       </View>
       <RangeChart low={low} high={high} passMark={passMark} tone={tone} />
       <AppText variant="secondary" color="textMuted">
-        Based on questions you met for the first time or after a week away, so repeats don’t raise it.
+        Based on questions you met for the first time or after a week away, so repeats don’t raise
+        it.
         {untriedTopicCount > 0 &&
           ` The range is wider because of ${formatCount(untriedTopicCount, 'topic')} you haven’t tried.`}{' '}
         It’s a guide, not a promise of a pass.
@@ -51,8 +52,10 @@ function ScoreRange({ low, high, untriedTopicCount }: EstimateWithStatus<'ready'
 }
 
 function compareWithPassMark(low: number, high: number) {
-  if (low >= THEORY_MOCK.passMark) return { label: 'At or above the pass mark', tone: 'success' } as const;
-  if (high < THEORY_MOCK.passMark) return { label: 'Below the pass mark', tone: 'warning' } as const;
+  if (low >= THEORY_MOCK.passMark)
+    return { label: 'At or above the pass mark', tone: 'success' } as const;
+  if (high < THEORY_MOCK.passMark)
+    return { label: 'Below the pass mark', tone: 'warning' } as const;
   return { label: 'Around the pass mark', tone: 'primary' } as const;
 }
 

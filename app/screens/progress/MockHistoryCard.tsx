@@ -1,9 +1,6 @@
 import { AppText } from '@/components/AppText';
 import { ActionButton } from '@/components/Buttons/ActionButton';
-import {
-  MockHistoryChart,
-  type MockHistoryChartProps,
-} from '@/components/Charts/MockHistoryChart';
+import { MockHistoryChart, type MockHistoryChartProps } from '@/components/Charts/MockHistoryChart';
 import { Card } from '@/components/Layout/Card';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
 import type { MockKind } from '@/domain/plan/planTypes';

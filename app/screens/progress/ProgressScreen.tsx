@@ -22,7 +22,12 @@ export function ProgressScreen() {
     <Screen>
       <ScreenHeader title="Progress" />
       <ScreenBody>
-        <SegmentedControl label="Test" options={TEST_OPTIONS} selectedValue={testId} onSelect={setTestId} />
+        <SegmentedControl
+          label="Test"
+          options={TEST_OPTIONS}
+          selectedValue={testId}
+          onSelect={setTestId}
+        />
         {testId === 'theory' && <TheoryProgress />}
         {testId === 'hazard' && <HazardProgress />}
         {testId === 'caseStudies' && <CaseProgress />}

@@ -27,7 +27,8 @@ export function DueReviewsCard({ query, queue, today }: DueReviewsCardProps) {
   }
   if (queue.remaining.length === 0) {
     const { nextDueDay } = queue;
-    const note = nextDueDay === null ? 'Nothing yet' : `More ${formatDaysAhead(nextDueDay - today)}`;
+    const note =
+      nextDueDay === null ? 'Nothing yet' : `More ${formatDaysAhead(nextDueDay - today)}`;
     return <Tile count={0} note={note} />;
   }
 

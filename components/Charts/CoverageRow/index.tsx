@@ -46,7 +46,9 @@ export function CoverageRow(props: CoverageRowProps) {
           {seenCount > 0 && (
             <Percentage label="Latest" value={getPercentage(correctCount, seenCount)} />
           )}
-          {lifetimePercentage !== null && <Percentage label="All time" value={lifetimePercentage} />}
+          {lifetimePercentage !== null && (
+            <Percentage label="All time" value={lifetimePercentage} />
+          )}
         </View>
       </View>
     </Touchable>

@@ -23,7 +23,9 @@ export interface MockHistoryChartProps {
 export function MockHistoryChart({ mocks, passMark, maxScore }: MockHistoryChartProps) {
   const styles = useStyles();
   const getHeight = (score: number) => Math.max(MIN_BAR_HEIGHT, (score / maxScore) * PLOT_HEIGHT);
-  const dates = [...new Set([mocks[0], mocks.at(-1)].map((mock) => mock && formatDate(mock.startedAt)))];
+  const dates = [
+    ...new Set([mocks[0], mocks.at(-1)].map((mock) => mock && formatDate(mock.startedAt))),
+  ];
   const scores = mocks.map(({ score }) => score).join(', ');
 
   return (
@@ -37,7 +39,9 @@ export function MockHistoryChart({ mocks, passMark, maxScore }: MockHistoryChart
         <View style={styles.plot}>
           {mocks.map(({ id, score, passed }) => (
             <View key={id} style={styles.column}>
-              <View style={[styles.bar, passed && styles.passedBar, { height: getHeight(score) }]} />
+              <View
+                style={[styles.bar, passed && styles.passedBar, { height: getHeight(score) }]}
+              />
             </View>
           ))}
           <View style={[styles.passLine, { bottom: getHeight(passMark) }]} />
@@ -45,7 +49,13 @@ export function MockHistoryChart({ mocks, passMark, maxScore }: MockHistoryChart
         <View style={styles.labels}>
           {mocks.map(({ id, score, passed }) => (
             <View key={id} style={styles.column}>
-              <AppText variant="label" color={passed ? 'success' : 'text'} maxScale={LABEL_MAX_SCALE} numberOfLines={1} tabular>
+              <AppText
+                variant="label"
+                color={passed ? 'success' : 'text'}
+                maxScale={LABEL_MAX_SCALE}
+                numberOfLines={1}
+                tabular
+              >
                 {score}
               </AppText>
             </View>

@@ -25,7 +25,9 @@ export interface CalendarPickerProps {
 
 /** One month at a time, with weeks from Monday. */
 export function CalendarPicker({ selectedDay, today, maxDay, onSelect }: CalendarPickerProps) {
-  const [monthStart, setMonthStart] = useState(getMonthStart(Math.max(selectedDay ?? today, today)));
+  const [monthStart, setMonthStart] = useState(
+    getMonthStart(Math.max(selectedDay ?? today, today)),
+  );
   const monthTitle = format(getDayStart(monthStart), 'MMMM yyyy');
   const hasPreviousMonth = monthStart > today;
   const hasNextMonth = getMonthStart(monthStart, 1) <= maxDay;
@@ -36,7 +38,12 @@ export function CalendarPicker({ selectedDay, today, maxDay, onSelect }: Calenda
       <View style={styles.header}>
         <View style={styles.arrow}>
           {hasPreviousMonth && (
-            <IconButton icon="chevron-left" label="Previous month" color="primary" onPress={() => setMonthStart(getMonthStart(monthStart, -1))} />
+            <IconButton
+              icon="chevron-left"
+              label="Previous month"
+              color="primary"
+              onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
+            />
           )}
         </View>
         <AppText role="heading" aria-level={2} variant="heading" maxScale={MAX_SCALE}>
@@ -44,13 +51,25 @@ export function CalendarPicker({ selectedDay, today, maxDay, onSelect }: Calenda
         </AppText>
         <View style={styles.arrow}>
           {hasNextMonth && (
-            <IconButton icon="chevron-right" label="Next month" color="primary" onPress={() => setMonthStart(getMonthStart(monthStart, 1))} />
+            <IconButton
+              icon="chevron-right"
+              label="Next month"
+              color="primary"
+              onPress={() => setMonthStart(getMonthStart(monthStart, 1))}
+            />
           )}
         </View>
       </View>
       <View aria-hidden style={styles.weekdays}>
         {WEEKDAY_LABELS.map((label) => (
-          <AppText key={label} variant="label" color="textMuted" align="center" maxScale={MAX_SCALE} style={styles.cell}>
+          <AppText
+            key={label}
+            variant="label"
+            color="textMuted"
+            align="center"
+            maxScale={MAX_SCALE}
+            style={styles.cell}
+          >
             {label}
           </AppText>
         ))}
@@ -61,7 +80,13 @@ export function CalendarPicker({ selectedDay, today, maxDay, onSelect }: Calenda
             {week.map((day, dayIndex) => (
               <View key={dayIndex} style={styles.cell}>
                 {day !== null && (
-                  <DayCell day={day} isToday={day === today} isSelected={day === selectedDay} isDisabled={day < today || day > maxDay} onSelect={onSelect} />
+                  <DayCell
+                    day={day}
+                    isToday={day === today}
+                    isSelected={day === selectedDay}
+                    isDisabled={day < today || day > maxDay}
+                    onSelect={onSelect}
+                  />
                 )}
               </View>
             ))}

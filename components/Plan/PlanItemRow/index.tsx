@@ -17,7 +17,14 @@ export function PlanItemRow({ item, onOpen }: PlanItemRowProps) {
   const text = { title: getItemTitle(item), subtitle: describeItem(item, content) };
 
   if (item.remainingTasks.length === 0) {
-    return <ListRow {...text} icon="check" iconTone="success" trailing={<Badge label="Done" tone="success" />} />;
+    return (
+      <ListRow
+        {...text}
+        icon="check"
+        iconTone="success"
+        trailing={<Badge label="Done" tone="success" />}
+      />
+    );
   }
   const icon = item.bankId ? getBankIcon(item.bankId) : TASK_ICONS[item.kind];
   return <ListRow {...text} icon={icon} onPress={() => onOpen(item)} />;
