@@ -12,3 +12,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('expo-video', () => require('./fakeExpoVideo'));
+
+// The query cache's garbage collection timers must not keep Jest's process alive.
+const timers = require('node:timers');
+
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  ...timers,
+  setTimeout: (callback, delayMs) => timers.setTimeout(callback, delayMs).unref(),
+});
