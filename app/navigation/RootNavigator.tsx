@@ -12,6 +12,7 @@ import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { accountScreens } from '../screens/account/routes';
 import { caseScreens } from '../screens/cases/routes';
+import { customPracticeScreens } from '../screens/customPractice/routes';
 import { NotFoundScreen } from '../screens/errors/NotFoundScreen';
 import { hazardScreens } from '../screens/hazard/routes';
 import { informationScreens } from '../screens/information/routes';
@@ -20,7 +21,7 @@ import { progressScreens } from '../screens/progress/routes';
 import { PurchaseSheetProvider } from '../screens/purchases/PurchaseSheetProvider';
 import { purchaseScreens } from '../screens/purchases/routes';
 import { quizScreens } from '../screens/quiz/routes';
-import { revisionScreens } from '../screens/revision/routes';
+import { searchScreens } from '../screens/search/routes';
 import { settingsScreens } from '../screens/settings/routes';
 import { studyScreens } from '../screens/study/routes';
 
@@ -57,7 +58,8 @@ export function RootNavigator({ onReady, children }: RootNavigatorProps) {
           {quizScreens}
           {caseScreens}
           {hazardScreens}
-          {revisionScreens}
+          {searchScreens}
+          {customPracticeScreens}
           {planScreens}
           {progressScreens}
           {studyScreens}

@@ -3,13 +3,14 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { RootStackParamList } from './stack';
 import { accountPaths } from '../screens/account/routes';
 import { casePaths } from '../screens/cases/routes';
+import { customPracticePaths } from '../screens/customPractice/routes';
 import { hazardPaths } from '../screens/hazard/routes';
 import { informationPaths } from '../screens/information/routes';
 import { planPaths } from '../screens/plan/routes';
 import { progressPaths } from '../screens/progress/routes';
 import { purchasePaths } from '../screens/purchases/routes';
 import { quizPaths } from '../screens/quiz/routes';
-import { revisionPaths } from '../screens/revision/routes';
+import { searchPaths } from '../screens/search/routes';
 import { settingsPaths } from '../screens/settings/routes';
 import { studyPaths } from '../screens/study/routes';
 
@@ -34,7 +35,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       ...quizPaths,
       ...casePaths,
       ...hazardPaths,
-      ...revisionPaths,
+      ...searchPaths,
+      ...customPracticePaths,
       ...planPaths,
       ...progressPaths,
       ...studyPaths,

@@ -6,13 +6,14 @@ import {
 
 import type { AccountParamList } from '../screens/account/routes';
 import type { CaseParamList } from '../screens/cases/routes';
+import type { CustomPracticeParamList } from '../screens/customPractice/routes';
 import type { HazardParamList } from '../screens/hazard/routes';
 import type { InformationParamList } from '../screens/information/routes';
 import type { PlanParamList } from '../screens/plan/routes';
 import type { ProgressParamList } from '../screens/progress/routes';
 import type { PurchaseParamList } from '../screens/purchases/routes';
 import type { QuizParamList } from '../screens/quiz/routes';
-import type { RevisionParamList } from '../screens/revision/routes';
+import type { SearchParamList } from '../screens/search/routes';
 import type { SettingsParamList } from '../screens/settings/routes';
 import type { StudyParamList } from '../screens/study/routes';
 
@@ -30,7 +31,8 @@ export type RootStackParamList = {
 } & QuizParamList &
   CaseParamList &
   HazardParamList &
-  RevisionParamList &
+  SearchParamList &
+  CustomPracticeParamList &
   PlanParamList &
   ProgressParamList &
   StudyParamList &

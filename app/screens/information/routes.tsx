@@ -1,4 +1,10 @@
-import type { ScreenPaths } from '@/app/navigation/stack';
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
+
+import { ChecklistScreen } from './ChecklistScreen';
+import { ContactScreen } from './ContactScreen';
+import { GuideScreen } from './GuideScreen';
+import { RoadSignsScreen } from './RoadSignsScreen';
+import { UsefulInformationScreen } from './UsefulInformationScreen';
 
 export type InformationParamList = {
   UsefulInformation: undefined;
@@ -8,6 +14,20 @@ export type InformationParamList = {
   RoadSigns: undefined;
 };
 
-export const informationPaths: ScreenPaths = {};
+export const informationPaths: ScreenPaths = {
+  UsefulInformation: 'information',
+  Checklist: 'checklist',
+  Guide: 'guides/:guideId',
+  Contact: 'contact',
+  RoadSigns: 'signs',
+};
 
-export const informationScreens = <></>;
+export const informationScreens = (
+  <>
+    <Stack.Screen name="UsefulInformation" component={UsefulInformationScreen} />
+    <Stack.Screen name="Checklist" component={ChecklistScreen} />
+    <Stack.Screen name="Guide" component={GuideScreen} />
+    <Stack.Screen name="Contact" component={ContactScreen} />
+    <Stack.Screen name="RoadSigns" component={RoadSignsScreen} />
+  </>
+);

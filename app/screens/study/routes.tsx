@@ -1,10 +1,21 @@
-import type { ScreenPaths } from '@/app/navigation/stack';
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
+
+import { StudyScreen } from './StudyScreen';
+import { StudyTopicScreen } from './StudyTopicScreen';
 
 export type StudyParamList = {
   Study: undefined;
   StudyTopic: { topicId: string };
 };
 
-export const studyPaths: ScreenPaths = {};
+export const studyPaths: ScreenPaths = {
+  Study: 'study',
+  StudyTopic: 'study/:topicId',
+};
 
-export const studyScreens = <></>;
+export const studyScreens = (
+  <>
+    <Stack.Screen name="Study" component={StudyScreen} />
+    <Stack.Screen name="StudyTopic" component={StudyTopicScreen} />
+  </>
+);

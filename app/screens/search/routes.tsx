@@ -1,0 +1,21 @@
+import { Stack, type ScreenPaths } from '@/app/navigation/stack';
+
+import { SearchQuestionScreen } from './SearchQuestionScreen';
+import { SearchScreen } from './SearchScreen';
+
+export type SearchParamList = {
+  Search: undefined;
+  SearchQuestion: { questionId: string };
+};
+
+export const searchPaths: ScreenPaths = {
+  Search: 'search',
+  SearchQuestion: 'questions/:questionId',
+};
+
+export const searchScreens = (
+  <>
+    <Stack.Screen name="Search" component={SearchScreen} />
+    <Stack.Screen name="SearchQuestion" component={SearchQuestionScreen} />
+  </>
+);

@@ -1,0 +1,19 @@
+import { test } from './fixtures';
+
+test('search', async ({ app, page, capture }) => {
+  await app.open('/search');
+  await capture('search');
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('search-empty');
+  await app.unlockModules();
+  await app.tap('Wheelchair');
+  await capture('search-results');
+  await app.choose(/^Questions/);
+  await app
+    .getButton(/Question · /)
+    .first()
+    .click();
+  await capture('search-question');
+  await app.answerQuestion({ isCorrect: true });
+  await capture('search-question-answered');
+});
