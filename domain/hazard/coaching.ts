@@ -22,6 +22,8 @@ const HEADLINES_BY_SCORE: Record<number, string> = {
   1: 'Only just in time',
 };
 
+export const CLICK_LIMIT_RULE = `More than ${MAX_CLICK_COUNT} taps in a clip, or more than ${MAX_BURST_CLICK_COUNT} within ${BURST_DURATION_MS / 1000} seconds, scores 0.`;
+
 export interface Coaching {
   headline: string;
   message: string;

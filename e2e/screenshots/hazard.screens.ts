@@ -1,6 +1,9 @@
 import { test } from './fixtures';
 import { createHazardDriver } from '../support/hazardDriver';
 
+// Each test waits through countdowns and real playback.
+test.slow();
+
 test('the free hazard clip', async ({ app, page, capture, viewport }) => {
   if (!viewport) throw new Error('The project must set a viewport');
   const hazard = createHazardDriver(page);
@@ -54,7 +57,7 @@ test('hazard mocks', async ({ app, page, capture }) => {
     .first()
     .click();
   await capture('hazard-mock-result');
-  await app.getButton(/Two hazards/).scrollIntoViewIfNeeded();
+  await app.getButton(/\/5$/).last().scrollIntoViewIfNeeded();
   await capture('hazard-mock-clips');
   await app.tap(/Two hazards/);
   await capture('hazard-mock-review');

@@ -41,7 +41,8 @@ export function ClipReview({ clip, result }: ClipReviewProps) {
     initialTimeMs: hazards[0]?.windowStartMs ?? 0,
   });
   const score = result.score ?? 0;
-  const hasClipChanged = scoreHazardClip(hazards, clickTimesMs).score !== score;
+  const scoring = scoreHazardClip(hazards, clickTimesMs);
+  const hasClipChanged = scoring.score !== score;
 
   function jumpToHazard({ windowStartMs }: Hazard) {
     scrollRef.current?.scrollTo({ y: 0 });
@@ -91,6 +92,7 @@ export function ClipReview({ clip, result }: ClipReviewProps) {
         score={score}
         maxScore={maxScore}
         coaching={getCoaching(hazards, clickTimesMs)}
+        isPatternDetected={scoring.isPatternDetected}
       />
       {hasClipChanged && (
         <Notice message="This clip has been updated since you watched it. You keep the score you earned." />
@@ -111,7 +113,8 @@ function describeWindows(hazards: Hazard[]): string {
   const ranges = hazards.map(
     (hazard) => `${formatSeconds(hazard.windowStartMs)} to ${formatSeconds(hazard.windowEndMs)}`,
   );
-  return `Scoring ${hazards.length > 1 ? 'windows' : 'window'} ${ranges.join(' and ')}`;
+  if (ranges.length === 1) return `Scoring window ${ranges[0]}`;
+  return ranges.map((range, index) => `Scoring window ${index + 1}: ${range}`).join('\n');
 }
 
 function describeClicks(clickTimesMs: number[]): string {

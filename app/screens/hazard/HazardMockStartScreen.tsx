@@ -3,12 +3,8 @@ import { MockBriefing } from '@/components/Quiz/MockBriefing';
 import { useServices } from '@/context/ServicesContext';
 import { useStorage } from '@/context/StorageContext';
 import { HAZARD_MOCK } from '@/domain/attempts/mockRules';
-import {
-  MAX_BURST_CLICK_COUNT,
-  MAX_CLICK_COUNT,
-  MAX_HAZARD_SCORE,
-  BURST_DURATION_MS,
-} from '@/domain/hazard/scoring';
+import { CLICK_LIMIT_RULE } from '@/domain/hazard/coaching';
+import { MAX_HAZARD_SCORE } from '@/domain/hazard/scoring';
 import { useAccessGate } from '@/hooks/data/useAccess';
 import { useHazardOverview } from '@/hooks/hazard/useHazardQueries';
 import { showSaveError } from '@/hooks/toasts';
@@ -51,7 +47,7 @@ export function HazardMockStartScreen({ navigation }: ScreenProps<'HazardMockSta
         {
           icon: 'slash',
           title: "Don't keep tapping",
-          subtitle: `More than ${MAX_CLICK_COUNT} taps, or more than ${MAX_BURST_CLICK_COUNT} within ${BURST_DURATION_MS / 1000} seconds, scores 0 for that clip.`,
+          subtitle: CLICK_LIMIT_RULE,
         },
         {
           icon: 'save',

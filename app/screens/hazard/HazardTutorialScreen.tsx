@@ -16,7 +16,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { useUpdatePreferences } from '@/context/PreferencesContext';
 import { useContent } from '@/context/StorageContext';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { BURST_DURATION_MS, MAX_BURST_CLICK_COUNT, MAX_CLICK_COUNT } from '@/domain/hazard/scoring';
+import { CLICK_LIMIT_RULE } from '@/domain/hazard/coaching';
 
 export function HazardTutorialScreen({ route, navigation }: ScreenProps<'HazardTutorial'>) {
   const clipId = route.params?.clipId;
@@ -48,7 +48,7 @@ export function HazardTutorialScreen({ route, navigation }: ScreenProps<'HazardT
         </TutorialStep>
         <TutorialStep
           title="The sooner, the higher"
-          text="Your first tap after it starts to develop scores from 5 down to 1. An early tap costs nothing, so tap again as it develops."
+          text="Your first tap after it starts to develop scores from 5 down to 1. If you think you were early, tap once more."
         >
           <View aria-hidden>
             <ScoringBands style={styles.bands} />
@@ -56,7 +56,7 @@ export function HazardTutorialScreen({ route, navigation }: ScreenProps<'HazardT
         </TutorialStep>
         <TutorialStep
           title="Don't keep tapping"
-          text={`More than ${MAX_CLICK_COUNT} taps in a clip, or more than ${MAX_BURST_CLICK_COUNT} within ${BURST_DURATION_MS / 1000} seconds, scores 0 here. The real test also gives 0 for clicking in a pattern.`}
+          text={`${CLICK_LIMIT_RULE} The real test also gives 0 for clicking in a pattern.`}
         />
       </ScreenBody>
       <ScreenFooter

@@ -15,9 +15,11 @@ export interface ClipScoreCardProps {
   maxScore: number;
   /** One entry for each hazard, or one for the whole clip. */
   coaching: Coaching[];
+  isPatternDetected: boolean;
 }
 
-export function ClipScoreCard({ score, maxScore, coaching }: ClipScoreCardProps) {
+export function ClipScoreCard(props: ClipScoreCardProps) {
+  const { score, maxScore, coaching, isPatternDetected } = props;
   const { isStacked } = useTheme();
   const scoreLabel = `Score ${score} out of ${maxScore}`;
   useAnnouncement([scoreLabel, ...coaching.map(({ headline }) => headline)].join('. '));
@@ -39,7 +41,12 @@ export function ClipScoreCard({ score, maxScore, coaching }: ClipScoreCardProps)
       <View style={styles.coaching}>
         {coaching.map(({ headline, message }, index) => (
           <View key={index} style={styles.entry}>
-            <AppText role="heading" aria-level={2} variant="heading">
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="heading"
+              color={isPatternDetected ? 'danger' : 'text'}
+            >
               {coaching.length > 1 ? `Hazard ${index + 1}: ${headline.toLowerCase()}` : headline}
             </AppText>
             <AppText variant="secondary" color="textMuted">

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -17,12 +18,13 @@ export interface PlayerFrameProps {
 export function PlayerFrame({ onClose, children }: PlayerFrameProps) {
   const styles = useStyles();
   const { top, left } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   // Deactivation rejects where Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <View style={styles.frame}>
-      <StatusBar hidden />
+      {isFocused && <StatusBar hidden />}
       {children}
       <View
         style={[styles.close, { top: Math.max(top, SPACING.md), left: Math.max(left, SPACING.md) }]}

@@ -5,7 +5,7 @@ import { Extrapolation, interpolate, type SharedValue } from 'react-native-reani
 
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { HazardClip } from '@/domain/content/hazardClip';
-import { findScoringClick } from '@/domain/hazard/scoring';
+import { findPatternViolation, findScoringClick } from '@/domain/hazard/scoring';
 import { createTimelineScale } from '@/domain/hazard/timelineScale';
 
 import { Playhead } from './Playhead';
@@ -26,7 +26,9 @@ export function Timeline({ clip, clickTimesMs, timeMs, onSeek }: TimelineProps) 
   const styles = useStyles();
   const [trackWidth, setTrackWidth] = useState(0);
   const scale = createTimelineScale(clip.durationMs, clip.hazards);
-  const scoringTimesMs = clip.hazards.map((hazard) => findScoringClick(hazard, clickTimesMs));
+  const scoringTimesMs = findPatternViolation(clickTimesMs)
+    ? []
+    : clip.hazards.map((hazard) => findScoringClick(hazard, clickTimesMs));
 
   const getOffset = (atMs: number) =>
     interpolate(atMs, scale.timesMs, scale.fractions, Extrapolation.CLAMP) * trackWidth;
@@ -75,8 +77,8 @@ export function Timeline({ clip, clickTimesMs, timeMs, onSeek }: TimelineProps) 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  timeline: { height: 68, paddingTop: FLAG_SIZE + 2 },
+  timeline: { height: 72, paddingTop: FLAG_SIZE + 6 },
   track: { height: 30, overflow: 'hidden', borderRadius: 8, backgroundColor: colors.border },
   bands: { position: 'absolute', top: 0, bottom: 0 },
-  flag: { position: 'absolute', top: 2, marginLeft: -1 },
+  flag: { position: 'absolute', top: 6, marginLeft: -1 },
 }));
