@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { PlanItem } from '@/domain/plan/planTypes';
 import { REVIEW_ROUND_SIZE } from '@/domain/review/reviewQueue';
 
+import { usePlayClip } from '../hazard/usePlayClip';
 import { useStartQuiz } from '../quiz/useStartQuiz';
 
 /** Returns a function that opens what is left of an item. */
 export function useOpenPlanItem(): (item: PlanItem) => void {
   const navigation = useNavigation();
   const startQuiz = useStartQuiz();
+  const playClip = usePlayClip();
 
   return function openPlanItem({ kind, remainingTasks }) {
     const refIds = remainingTasks.map((task) => task.refId);
@@ -29,7 +31,7 @@ export function useOpenPlanItem(): (item: PlanItem) => void {
       case 'case':
         return navigation.navigate('CaseStudy', { caseId: refId });
       case 'clip':
-        return navigation.navigate('HazardPlayer', { clipId: refId });
+        return playClip(refId);
       case 'theoryMock':
         return isRunning ? startQuiz({ kind }) : navigation.navigate('TheoryMock');
       case 'hazardMock':

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,8 @@ import { COLUMN_MAX_WIDTH, MOTION_DURATION_MS, RADIUS, SPACING } from '@/constan
 import { createThemedStyles } from '@/context/ThemeContext';
 
 const FIXED_HEIGHT_SNAP_POINTS = ['85%'];
+/** An iOS modal ignores the orientation of the screen behind it. */
+const CAN_ROTATE = Platform.OS === 'ios' && Platform.isPad;
 const ANIMATION = { duration: MOTION_DURATION_MS };
 
 export interface SheetProps {
@@ -41,7 +43,7 @@ export function Sheet({ title, header, onClose, footer, children }: SheetProps) 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={CAN_ROTATE ? ['portrait', 'landscape'] : ['portrait']}
       aria-label={title}
       onRequestClose={slideAway}
     >
