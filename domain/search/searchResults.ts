@@ -7,6 +7,8 @@ export interface SearchResult {
   id: string;
   /** For a question, its stem: never an option or the explanation, which give the answer away. */
   title: string;
+  /** How often an article holds the least frequent of the terms. 0 for a case or question. */
+  mentionCount: number;
 }
 
 export const SEARCH_FILTERS = ['all', 'study', 'questions', 'cases'] as const;
@@ -20,16 +22,28 @@ const KINDS_BY_FILTER: Record<SearchFilter, SearchResultKind[]> = {
   cases: ['case'],
 };
 
-/** Puts matches in the title first. Within each half: topics, guides, cases, then questions. */
+/** An article that mentions every term this often is about them, whatever its title. */
+const SUBJECT_MENTION_COUNT = 3;
+
+/**
+ * Puts the results that are about the terms before those that only mention them. Within each half:
+ * topics, guides, cases, then questions, each with title matches and then most mentions first.
+ */
 export function rankSearchResults(results: SearchResult[], terms: string[]): SearchResult[] {
-  const titleMatches: SearchResult[] = [];
-  const bodyMatches: SearchResult[] = [];
-  for (const kind of KINDS_BY_FILTER.all) {
-    for (const result of results.filter((other) => other.kind === kind)) {
-      (containsAllTerms(result.title, terms) ? titleMatches : bodyMatches).push(result);
-    }
-  }
-  return [...titleMatches, ...bodyMatches];
+  return results
+    .map((result) => {
+      const isTitleMatch = containsAllTerms(result.title, terms);
+      const isSubject = isTitleMatch || result.mentionCount >= SUBJECT_MENTION_COUNT;
+      return { result, isTitleMatch, isSubject, kindIndex: KINDS_BY_FILTER.all.indexOf(result.kind) };
+    })
+    .sort(
+      (first, second) =>
+        Number(second.isSubject) - Number(first.isSubject) ||
+        first.kindIndex - second.kindIndex ||
+        Number(second.isTitleMatch) - Number(first.isTitleMatch) ||
+        second.result.mentionCount - first.result.mentionCount,
+    )
+    .map(({ result }) => result);
 }
 
 export function filterSearchResults(results: SearchResult[], filter: SearchFilter): SearchResult[] {

@@ -4,9 +4,11 @@ test('search', async ({ app, page, capture }) => {
   await app.open('/search');
   await capture('search');
   await page.getByRole('searchbox').fill('zzz');
+  await app.getText('Nothing found').waitFor();
   await capture('search-empty');
   await app.unlockModules();
   await app.tap('Wheelchair');
+  await app.getText(/^All \d/).waitFor();
   await capture('search-results');
   await app.choose(/^Questions/);
   await app

@@ -24,6 +24,11 @@ it('puts the topic with the word in its title first', async () => {
   expect((await searchIds('tachograph'))[0]).toBe('tachographs');
 });
 
+it('puts a topic about the word before the questions that use it', async () => {
+  const { searchIds } = await setUpSearch([1, 2]);
+  expect((await searchIds('wheelchair'))[0]).toBe('accessibility');
+});
+
 it('finds only the free bank and the free case before a purchase', async () => {
   const { content, search } = await setUpSearch();
   const groupIds = (await search('e'))

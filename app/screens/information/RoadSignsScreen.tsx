@@ -48,6 +48,8 @@ export function RoadSignsScreen() {
         <SearchField label="Search signs" value={searchQuery} onChange={changeSearchQuery} />
         {sections.length > 0 && (
           <ChipGroup<SignCategory | 'all'>
+            // A new search selects All, which must scroll back into view.
+            key={searchQuery}
             label="Category"
             options={[{ value: 'all', label: 'All' }, ...categoryOptions]}
             selectedValue={category}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { ActionButton } from '@/components/Buttons/ActionButton';
 import { TextButton } from '@/components/Buttons/TextButton';
 import { Touchable } from '@/components/Buttons/Touchable';
 import { Icon } from '@/components/Icon';
@@ -61,8 +62,9 @@ export function ChecklistStop(props: ChecklistStopProps) {
               onPress={() => onOpenGuide(guideId)}
             />
           )}
-          <TextButton
-            icon={isDone ? 'rotate-ccw' : 'check-circle'}
+          <ActionButton
+            variant="secondary"
+            style={styles.doneButton}
             label={isDone ? 'Mark as not done' : 'Mark as done'}
             onPress={() => onSetDone(!isDone)}
           />
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
     paddingTop: 10,
   },
   titles: { flex: 1, gap: 2 },
+  doneButton: { minHeight: MIN_TOUCH_SIZE, marginTop: SPACING.xs, marginBottom: 10 },
   body: { marginBottom: SPACING.xs },
 });

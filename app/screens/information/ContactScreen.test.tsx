@@ -1,0 +1,38 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+
+import { APP_VERSION, SUPPORT_EMAIL } from '@/config/environment';
+import { renderApp } from '@/dev/testing/renderApp';
+import { createTestDevice, type TestDevice } from '@/dev/testing/testDevice';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+
+let device: TestDevice;
+
+async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await act(async () => undefined);
+}
+
+beforeEach(async () => {
+  device = createTestDevice();
+  await renderApp(device);
+  await press('More', 'tab');
+  await press('Contact');
+});
+
+test('opens an email to support with the app version and device id', async () => {
+  await press('Write an email');
+  const deviceId = await device.services.secureStore.getItem('deviceId');
+  const url = decodeURIComponent(device.links.openedUrls[0] ?? '');
+  expect(url).toContain(`mailto:${SUPPORT_EMAIL}?`);
+  expect(url).toContain(`App version: ${APP_VERSION}\r\nDevice id: ${deviceId}`);
+});
+
+test('shows the address to copy where there is no mail app', async () => {
+  device.links.canOpen = false;
+  await press('Write an email');
+  expect(screen.getByText(SUPPORT_EMAIL)).toBeTruthy();
+  await press('Copy address');
+  expect(setStringAsync).toHaveBeenCalledWith(SUPPORT_EMAIL);
+});
