@@ -36,7 +36,8 @@ export const drivingAbroad: VideoScript = {
   posterSceneIndex: 3,
   scenes: [
     {
-      caption: 'Take your passport, driving licence, Driver CPC card and tachograph records.',
+      caption:
+        'Take your passport, driving licence, International Driver CPC card and tachograph records.',
       draw: () => [
         Ground(),
         Person({ x: 130, y: GROUND_Y, scale: 1.9, pose: POSES.pointing }),

@@ -35,7 +35,8 @@ export const operatorLicensing: VideoScript = {
   posterSceneIndex: 0,
   scenes: [
     {
-      caption: "Carrying 9 or more passengers for hire or reward needs a PSV operator's licence.",
+      caption:
+        "A bus built for 9 or more passengers needs a PSV operator's licence if anyone pays.",
       draw: ({ tweenValue }) => [
         Town(),
         BusSide({
@@ -56,7 +57,7 @@ export const operatorLicensing: VideoScript = {
         Pill({
           x: 320,
           y: 290,
-          text: '9 or more, paying',
+          text: 'Built for 9 or more',
           color: 'amber',
           icon: 'mdiCurrencyGbp',
           enter: 3.2,

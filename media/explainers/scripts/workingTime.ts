@@ -91,7 +91,7 @@ export const workingTime: VideoScript = {
     },
     {
       caption:
-        'Breaks and rest do not count. Nor does waiting, if you knew beforehand how long it would be.',
+        'Breaks and rest do not count. Nor does a wait of known length when you need not stay at your post.',
       draw: ({ getProgress, tweenValue }) => [
         Stopwatch({ x: 336, y: 176, minutes: tweenValue(0, 20, 5.6, 7), enter: 5.2 }),
         Badge({
