@@ -30,6 +30,7 @@ test('check 9: a second device shows the same statistics and mock results', asyn
   await app.startTheoryMock();
   await app.answerQuestions({ count: 3, correctCount: 2 });
   await app.submitMock({ hasUnanswered: true });
+  await expect(app.getButton('Review all')).toBeVisible();
   await app.relaunch('/theory');
   const topicText = await app.getButton(/^Carrying passengers.*%/).innerText();
 
