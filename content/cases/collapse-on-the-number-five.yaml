@@ -113,7 +113,7 @@ questions:
       - He still isn't breathing normally, and may need another shock.
       - It decides for itself when a shock will help.
       - Right. He still needs CPR, and the machine will check him again.
-    source: Highway Code, Annex 7
+    source: Resuscitation Council UK, guidance on using a defibrillator
     studyTopicId: first-aid
   - id: collapse-on-the-number-five-6
     stem: What's the best way to deal with the person filming?

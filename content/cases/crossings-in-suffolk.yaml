@@ -8,8 +8,8 @@ scenario: >-
   route has four level crossings.
 
   The first has half barriers. Traffic is queuing beyond it, and there's about 8 metres of clear
-  road on the far side. As he drives over it, the amber light comes on just after his front wheels
-  have passed the white line.
+  road on the far side. Some minutes later, as he drives over it, the amber light comes on just
+  after his front wheels have passed the white line.
 
   At the second, he stops for the red lights. A train goes by, but the lights keep flashing and the
   driver behind hoots. Overhead wires cross here, and a sign gives a safe height of 5 metres.

@@ -83,9 +83,9 @@ questions:
       - Give the club secretary's name, as the hirer
     correctIndex: 1
     explanation: >-
-      A driver must give their name, their employer's name and their licence details to a constable
-      or anyone else with reasonable cause. Possible damage to her car is such a cause. Rhys needn't
-      accept blame, and should report the claim to his operator.
+      A driver must give their name and their employer's name to a constable or anyone else with
+      reasonable cause. Possible damage to her car is such a cause. Rhys needn't accept blame, and
+      should report the claim to his operator.
     optionNotes:
       - She needs reasonable cause, not proof.
       - Right. She has reasonable cause to ask.

@@ -75,7 +75,7 @@ questions:
       - Right. It applies to all vehicles, while the lorry sign is for goods vehicles.
       - A coach isn't a goods vehicle.
       - The coach is well over the bridge's limit.
-    source: Highway Code, Traffic signs
+    source: Traffic Signs Manual, chapter 3
     studyTopicId: weights-and-dimensions
   - id: harvest-time-in-devon-4
     stem: How should Ravi take the steep climb out of the valley?

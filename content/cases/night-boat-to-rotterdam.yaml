@@ -37,23 +37,25 @@ questions:
     source: Drivers' Hours and Tachographs Regulations 2025 (SI 2025/402), regulation 2
     studyTopicId: which-hours-rules-apply
   - id: night-boat-to-rotterdam-2
-    stem: If she's called at 05:30, what's the longest that driving off can take without spoiling her rest?
+    stem: >-
+      If she's called at 05:30 and takes 20 minutes to drive off, what happens to her regular daily
+      rest?
     options:
-      - '5 minutes'
-      - '20 minutes'
-      - '35 minutes'
-      - '60 minutes'
+      - It's already complete, as she had a cabin overnight
+      - It's spoilt, as only one interruption is allowed
+      - It can be finished once she has parked on the quay
+      - It can be topped up during her lunch break that day
     correctIndex: 2
     explanation: >-
-      At 05:30 her rest isn't yet complete, so driving off would be a second interruption. A regular
-      daily rest on a ferry may be interrupted twice, for 1 hour in total. Boarding took 25 minutes,
-      which leaves 35.
+      At 05:30 her rest isn't yet complete, so driving off is a second interruption. A regular daily
+      rest on a ferry may be interrupted twice, and part of it may be taken on land. Lorna should
+      keep the interruption as short as she can, then go straight back to resting.
     optionNotes:
-      - This assumes that the interruptions may total only 30 minutes.
-      - This assumes a total of 45 minutes, which is the length of a break.
-      - Right. The two interruptions then total 1 hour.
-      - The hour covers both interruptions together.
-    source: "GOV.UK, Drivers' hours: assimilated and AETR rules"
+      - A cabin doesn't shorten the rest that she needs.
+      - Two are allowed, which covers driving on and driving off.
+      - Right. This is only her second interruption, and a short one.
+      - Once she starts the day's work, her rest has ended.
+    source: AETR agreement, article 8 bis
     studyTopicId: assimilated-rest
   - id: night-boat-to-rotterdam-3
     stem: If she isn't disturbed again after boarding, when is Lorna's regular daily rest complete?
@@ -72,7 +74,7 @@ questions:
       - Right. She has then rested for 11 hours in all.
       - This counts 12 hours from 19:00, but 12 is the total for a split rest.
       - This leaves out the hour of rest before she boarded.
-    source: "GOV.UK, Drivers' hours: assimilated and AETR rules"
+    source: AETR agreement, article 8 bis
     studyTopicId: assimilated-rest
   - id: night-boat-to-rotterdam-4
     stem: Why does the return booking need changing?
@@ -91,7 +93,7 @@ questions:
       - Right. A seat doesn't meet the condition.
       - Another driver wouldn't make her own rest valid.
       - Vehicle decks are closed during the crossing.
-    source: "GOV.UK, Drivers' hours: assimilated and AETR rules"
+    source: AETR agreement, article 8 bis
     studyTopicId: assimilated-rest
   - id: night-boat-to-rotterdam-5
     stem: What should Lorna say about the trip from Leiden to Amsterdam?

@@ -13,10 +13,9 @@ scenario: >-
   monitor shows a father holding a toddler up on the side rail for a photograph.
 
   One stop is on a steeply cambered street, with a lamp post and a shop sign right at the kerb edge.
-  At a college stop, a man boards with a ticket and starts selling punt tours to the other
-  passengers; the operator knows nothing about it. The route ends with a large roundabout. In
-  mid-afternoon, an older passenger comes downstairs dizzy, sweating and complaining of a headache.
-  She's fully alert.
+  At a college stop, a man goes upstairs and opens a golf umbrella for shade, with its spokes close
+  to other people's faces. The route ends with a large roundabout. In mid-afternoon, an older
+  passenger comes downstairs dizzy, sweating and complaining of a headache. She's fully alert.
 questions:
   - id: open-top-in-oxford-1
     stem: What should Niamh do about the branch?
@@ -76,24 +75,24 @@ questions:
     source: Good driving practice
     studyTopicId: blind-spots-and-parking
   - id: open-top-in-oxford-4
-    stem: Is the man allowed to sell his tours on the bus?
+    stem: What can Niamh do about the umbrella?
     options:
-      - Yes, because he has paid for his own ticket
-      - Yes, provided that he does it only at stops
-      - No, because he hasn't got the operator's permission
-      - No, because selling on a bus is banned in every case
+      - Allow it, as long as she keeps her speed down
+      - Only advise him, as it's his own property
+      - Direct him to fold it and stow it where she says
+      - Take it from him and hand it in at the depot
     correctIndex: 2
     explanation: >-
-      Passengers may not sell things or hand out advertising on a bus without the operator's
-      permission. Niamh should ask him to stop, since customers may assume that the company stands
-      behind whatever he's selling.
+      The spokes could injure someone, and a gust could carry the umbrella into the street. A
+      passenger must put a bulky or risky article where the driver directs. Niamh should deal with
+      it before she moves off, and can offer him a seat in the shade downstairs.
     optionNotes:
-      - A ticket lets him travel, not trade.
-      - The rule applies whether or not the bus is moving.
-      - Right. Selling on board needs the operator's consent.
-      - An operator may choose to allow it.
-    source: PSV Conduct Regulations 1990, regulation 6(1)
-    studyTopicId: customer-service-and-conflict
+      - Even at low speed, the wind or a branch could catch it.
+      - The regulations let her give a direction, not just advice.
+      - Right. The driver decides where an article that could cause injury goes.
+      - She has no power to confiscate it.
+    source: PSV Conduct Regulations 1990, regulation 6(2)
+    studyTopicId: luggage-and-manual-handling
   - id: open-top-in-oxford-5
     stem: How does today's load affect the bus on the roundabout?
     options:
@@ -123,8 +122,9 @@ questions:
     correctIndex: 3
     explanation: >-
       Dizziness, sweating and a headache after hours in the sun suggest heat exhaustion. Niamh
-      should stop, get her cool and let her drink. If she doesn't improve, or becomes confused, it's
-      time to call 999.
+      should stop, cool her skin and give her water. If she's still unwell after 30 minutes, or
+      becomes confused, short of breath or unresponsive, it may be heatstroke and Niamh should call
+      999.
     optionNotes:
       - That puts her back in the sun, by way of the stairs.
       - She could collapse alone in the heat.

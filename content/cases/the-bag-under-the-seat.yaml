@@ -53,7 +53,7 @@ questions:
       - Plenty of innocent bags are big.
       - The time and place tell him little.
       - Who finds it makes no difference.
-    source: Good driving practice
+    source: ProtectUK, guidance on suspicious items
     studyTopicId: breakdowns-fire-and-evacuation
   - id: the-bag-under-the-seat-3
     stem: What should Rob do with the rucksack?

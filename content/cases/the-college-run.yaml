@@ -10,8 +10,8 @@ scenario: >-
 
   This morning he started driving at 06:45, and his duty card shows no pause before his break.
   Halfway to Winchester, the buzzer sounds while the bus is doing 40 mph, and he hears laughter from
-  the back. At the school, he sees in his mirror that pupils are about to cross the road from just
-  in front of the bus. A car is coming up behind, and a pupil looks to him for a signal.
+  the back. At the school, he sees that pupils are about to cross the road from just in front of the
+  bus. A car is coming up behind, and a pupil looks to him for a signal.
 
   On the afternoon trip, a quiet 12-year-old stays behind. She says that an older student has been
   hurting her and taking her money, and begs him not to tell anyone. Later, a 15-year-old sends him

@@ -27,9 +27,9 @@ questions:
       - Yes, as he starts after a regular weekly rest
     correctIndex: 2
     explanation: >-
-      The 12-day rule isn't part of the UK's assimilated rules. It remains for international tours
-      under AETR, such as the one to Italy. On this tour Grant must start a weekly rest within six
-      24-hour periods, so the plan needs changing.
+      The 12-day rule isn't part of the UK's assimilated rules. It remains, with conditions, for a
+      single international tour under AETR, such as the one to Italy. On this tour Grant must start
+      a weekly rest within six 24-hour periods, so the plan needs changing.
     optionNotes:
       - The journey counts, not the passengers' nationality.
       - A second driver wouldn't make it available.

@@ -755,8 +755,8 @@ questions:
     studyTopicId: customer-service-and-conflict
   - id: carrying-passengers-055
     stem: >-
-      You're about to start a local service in a full-size bus, and the destination display has
-      stuck on the previous route. What does the law require?
+      You're about to start a local service in a full-size bus. The destination display works, but
+      is still set for the previous route. What does the law require?
     options:
       - The correct route number and destination must be shown
       - The route number must be right, but the destination is optional

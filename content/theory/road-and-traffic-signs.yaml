@@ -76,7 +76,7 @@ questions:
       The letters 'mgw' stand for maximum gross weight, the most that the vehicle is allowed to
       weigh. The limit covers buses as well as lorries. Running empty makes no difference, unless a
       plate makes an exception for empty vehicles.
-    source: Highway Code, Traffic signs
+    source: Traffic Signs Manual, chapter 3
     studyTopicId: weights-and-dimensions
   - id: road-and-traffic-signs-006
     stem: How does this sign affect your 18-tonne coach?
