@@ -85,7 +85,7 @@ export const clip06: Clip = {
       end: 22,
       clue: 'Brake lights come on in both lanes ahead.',
       explanation:
-        'Traffic in both lanes brakes to a standstill. On a wet road you need at least twice the dry stopping distance. Use your high seat to look past the vehicle in front, check your mirrors and start braking early.',
+        'Traffic in both lanes brakes to a standstill. You are only about two seconds behind, and on a wet road you need at least four. Use your high seat to look past the vehicle in front, check your mirrors and start braking early.',
     },
   ],
 };
