@@ -11,6 +11,8 @@ export const ESTIMATE_MIN_TOPIC_COUNT = 3;
 const PRIOR_ANSWER_COUNT = 20;
 /** Half the width of a central 80% interval, in standard deviations. */
 const INTERVAL_Z_SCORE = 1.28;
+/** Keeps the estimate a range for a learner with a perfect record. */
+const MIN_ANSWER_VARIANCE = 0.02;
 
 export interface TopicEvidence {
   /** The size of the topic's bank. */
@@ -55,7 +57,7 @@ export function estimateMockScore(topics: TopicEvidence[]): MockEstimate {
 
   const { questionCount } = THEORY_MOCK;
   const { accuracy, variance } = estimateAccuracy(topics);
-  const drawVariance = (accuracy * (1 - accuracy)) / questionCount;
+  const drawVariance = getAnswerVariance(accuracy) / questionCount;
   const margin = INTERVAL_Z_SCORE * Math.sqrt(variance + drawVariance);
   return {
     status: 'ready',
@@ -75,13 +77,12 @@ function estimateAccuracy(evidence: TopicEvidence[]): { accuracy: number; varian
   const topics = evidence.map(({ questionCount, answeredCount, recalledCount }) => ({
     share: questionCount / bankSize,
     reliability: answeredCount / (answeredCount + PRIOR_ANSWER_COUNT),
-    // Half an answer each way keeps a perfect record from having no variance.
-    observed: (recalledCount + 0.5 / evidence.length) / (answeredCount + 1 / evidence.length),
+    observed: recalledCount / Math.max(1, answeredCount),
   }));
 
   const totalReliability = sumBy(topics, (topic) => topic.reliability);
   const overall = sumBy(topics, (topic) => topic.reliability * topic.observed) / totalReliability;
-  const betweenTopicVariance = (overall * (1 - overall)) / PRIOR_ANSWER_COUNT;
+  const betweenTopicVariance = getAnswerVariance(overall) / PRIOR_ANSWER_COUNT;
 
   const priorShare = sumBy(topics, ({ share, reliability }) => share * (1 - reliability));
   const topicTerm = sumBy(topics, ({ share, reliability }) => share ** 2 * (1 - reliability));
@@ -91,4 +92,8 @@ function estimateAccuracy(evidence: TopicEvidence[]): { accuracy: number; varian
       sumBy(topics, ({ share, reliability, observed }) => share * reliability * observed),
     variance: betweenTopicVariance * (topicTerm + priorShare ** 2 / totalReliability),
   };
+}
+
+function getAnswerVariance(accuracy: number): number {
+  return Math.max(MIN_ANSWER_VARIANCE, accuracy * (1 - accuracy));
 }

@@ -12,8 +12,13 @@ export function sumMinutes(tasks: Task[]): number {
   return sumBy(tasks, (task) => task.minutes);
 }
 
-/** Returns the minutes a day that finish every track by its test. `tracks` are nearest first. */
-export function getRequiredMinutes(tracks: Track[], reviews: Task[]): number {
+/** Returns the minutes a day, with reviews, that finish every track by its test. */
+export function getRequiredMinutes(tracks: Track[]): number {
+  return Math.ceil(getPaceMinutes(tracks) * (1 + EXPECTED_REVIEW_RATIO));
+}
+
+/** Returns the minutes a day of new material and mocks. `tracks` are nearest first. */
+function getPaceMinutes(tracks: Track[]): number {
   // Two tests share the study topics, which count towards the nearer one.
   const countedTopicIds = new Set<string>();
   let paceMinutes = 0;
@@ -24,9 +29,7 @@ export function getRequiredMinutes(tracks: Track[], reviews: Task[]): number {
     paceMinutes += (sumMinutes(tasks) + sumBy(mocks, ({ kind }) => TASK_MINUTES[kind])) / daysLeft;
     for (const { kind, refId } of tasks) if (kind === 'study') countedTopicIds.add(refId);
   }
-  return Math.ceil(
-    paceMinutes + Math.max(sumMinutes(reviews), paceMinutes * EXPECTED_REVIEW_RATIO),
-  );
+  return paceMinutes;
 }
 
 export interface AllocationInput {
@@ -34,16 +37,15 @@ export interface AllocationInput {
   mock: Task | null;
   reviews: Task[];
   dailyMinutes: number;
-  requiredMinutes: number;
 }
 
 /**
  * Fills `dailyMinutes` in order of use: the mock, the first reviews, today's share of each backlog,
- * the other reviews, then later days' shares up to `requiredMinutes`. A mock cannot be split, so it
+ * the other reviews, then later days' shares up to the required pace. A mock cannot be split, so it
  * is the only task that may exceed `dailyMinutes`.
  */
 export function allocateTasks(input: AllocationInput): Task[] {
-  const { tracks, mock, reviews, dailyMinutes, requiredMinutes } = input;
+  const { tracks, mock, reviews, dailyMinutes } = input;
   const selectedTasks = new Map<string, Task>(mock ? [[mock.kind, mock]] : []);
   let usedMinutes = mock?.minutes ?? 0;
 
@@ -69,6 +71,7 @@ export function allocateTasks(input: AllocationInput): Task[] {
     }
   }
 
+  const targetMinutes = Math.max(getRequiredMinutes(tracks), getPaceMinutes(tracks) + sumMinutes(reviews));
   const pacedTasks = paceTasks(tracks);
   selectReviews(Math.min(dailyMinutes, usedMinutes + dailyMinutes * FIRST_REVIEW_SHARE));
   selectNewTasks(
@@ -78,7 +81,7 @@ export function allocateTasks(input: AllocationInput): Task[] {
   selectReviews(dailyMinutes);
   selectNewTasks(
     pacedTasks.filter(({ dayOffset }) => dayOffset >= 1),
-    Math.min(dailyMinutes, requiredMinutes),
+    Math.min(dailyMinutes, targetMinutes),
   );
   return [...selectedTasks.values()];
 }

@@ -88,7 +88,7 @@ export function getCaseBacklog(input: PlanInput, mockCount: number) {
 }
 
 /** Unseen clips, less a few that are kept for a coming mock, then clips with a low best score. */
-export function getClipBacklog(input: PlanInput, hasMockAhead: boolean): Task[] {
+export function getClipBacklog(input: Pick<PlanInput, 'content' | 'access' | 'clips'>, hasMockAhead: boolean): Task[] {
   const { content, access } = input;
   const clips = content.clips
     .filter(({ mockOnly }) => !mockOnly)

@@ -34,11 +34,10 @@ export function createDailyPlan(input: PlanInput, reviewQueue: ReviewQueue): Dai
   );
   const tracks = laterTests.map((test) => createTrack(input, test));
 
-  const requiredMinutes = getRequiredMinutes(tracks, reviews);
   const mock = getMockTask(input, tracks);
   return {
-    items: groupTasks(allocateTasks({ tracks, mock, reviews, dailyMinutes, requiredMinutes })),
-    requiredMinutes,
+    items: groupTasks(allocateTasks({ tracks, mock, reviews, dailyMinutes })),
+    requiredMinutes: getRequiredMinutes(tracks),
     laterMocks: tracks
       .flatMap((track) => track.mocks)
       .filter(({ day }) => day > today)
