@@ -16,7 +16,10 @@ test('a test date gives a countdown that follows the calendar', async ({ app }) 
   await expect(app.getButton(/^Booked another test/)).toBeVisible();
 });
 
-test('the countdown changes at midnight on the night after the clocks go forward', async ({ app, page }) => {
+test('the countdown changes at midnight on the night after the clocks go forward', async ({
+  app,
+  page,
+}) => {
   await page.clock.setSystemTime(new Date('2027-03-28T23:50+01:00'));
   await app.open('/plan/dates');
   await chooseTestDate(app, 'Theory test', 'Tuesday 30 March 2027');
@@ -43,7 +46,9 @@ test('an item opens with one tap and ticks itself off, and the others stay', asy
   await app.tap('Done');
 
   await expect(app.getText(/^1 of 2 done/)).toBeVisible();
-  await expect(app.getButton(/^Read \d+ study topic/)).toHaveText(studyItemText, { useInnerText: true });
+  await expect(app.getButton(/^Read \d+ study topic/)).toHaveText(studyItemText, {
+    useInnerText: true,
+  });
 });
 
 test('too few minutes are reported until the learner adds more', async ({ app }) => {

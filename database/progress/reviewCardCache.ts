@@ -1,8 +1,23 @@
-import { createReviewCard, type ReviewCard, type ReviewCards } from '@/domain/review/reviewCard';
+import {
+  createReviewCard,
+  type Review,
+  type ReviewCard,
+  type ReviewCards,
+} from '@/domain/review/reviewCard';
 
 import type { ProgressDatabase } from './progressDatabase';
 
 type HistoryRow = [questionHash: string, correct: number, answeredAt: number];
+
+// Tuples parse in half the time of objects, and Home reads every card.
+type ReviewTuple = [day: number, isCorrect: boolean, intervalDays: number];
+type CardTuple = [
+  questionId: string,
+  questionHash: string,
+  isRecalled: boolean,
+  latest: ReviewTuple,
+  previous: ReviewTuple | null,
+];
 
 /** Rebuilds up to `batchSize` stale cards in one transaction, and returns how many it rebuilt. */
 export function rebuildStaleCards(database: ProgressDatabase, batchSize: number): Promise<number> {
@@ -18,7 +33,10 @@ export function rebuildStaleCards(database: ProgressDatabase, batchSize: number)
     if (histories.length === 0) return 0;
 
     const entriesJson = JSON.stringify(
-      histories.map(({ questionId, historyJson }) => [questionId, replayHistory(historyJson)]),
+      histories.map(({ questionId, historyJson }) => {
+        const card = replayHistory(historyJson);
+        return [questionId, card && encodeCard(questionId, card)];
+      }),
     );
     for (const table of ['review_cards', 'stale_review_cards']) {
       await transaction.run(
@@ -47,9 +65,40 @@ function replayHistory(historyJson: string): ReviewCard | null {
 
 export async function selectReviewCards(database: ProgressDatabase): Promise<ReviewCards> {
   // One JSON value crosses from SQLite much faster than a row for each question.
-  const [result] = await database.getAll<{ entriesJson: string | null }>(
-    `SELECT group_concat('[' || json_quote(question_id) || ',' || card_json || ']') AS entriesJson
-     FROM review_cards`,
+  const [result] = await database.getAll<{ cardsJson: string | null }>(
+    'SELECT group_concat(card_json) AS cardsJson FROM review_cards',
   );
-  return new Map(JSON.parse(`[${result?.entriesJson ?? ''}]`) as [string, ReviewCard][]);
+  return new Map((JSON.parse(`[${result?.cardsJson ?? ''}]`) as CardTuple[]).map(decodeCard));
+}
+
+function encodeCard(questionId: string, card: ReviewCard): CardTuple {
+  const { questionHash, isRecalled, latest, previous } = card;
+  return [
+    questionId,
+    questionHash,
+    isRecalled,
+    encodeReview(latest),
+    previous && encodeReview(previous),
+  ];
+}
+
+function decodeCard(tuple: CardTuple): [string, ReviewCard] {
+  const [questionId, questionHash, isRecalled, latest, previous] = tuple;
+  return [
+    questionId,
+    {
+      questionHash,
+      isRecalled,
+      latest: decodeReview(latest),
+      previous: previous && decodeReview(previous),
+    },
+  ];
+}
+
+function encodeReview({ day, isCorrect, intervalDays }: Review): ReviewTuple {
+  return [day, isCorrect, intervalDays];
+}
+
+function decodeReview([day, isCorrect, intervalDays]: ReviewTuple): Review {
+  return { day, isCorrect, intervalDays };
 }

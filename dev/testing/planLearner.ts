@@ -58,7 +58,11 @@ export async function createPlanLearner(options: PlanLearnerOptions = {}) {
 
   function answerQuestions(
     questions: QuestionRef[],
-    { kind = 'customPractice', refId = '', isCorrect }: { kind?: AttemptKind; refId?: string; isCorrect?: boolean } = {},
+    {
+      kind = 'customPractice',
+      refId = '',
+      isCorrect,
+    }: { kind?: AttemptKind; refId?: string; isCorrect?: boolean } = {},
   ): Promise<void> {
     const attempt = startAttempt(kind, refId, questions);
     const answers = attempt.answers.map((answer) => ({
@@ -95,12 +99,21 @@ export async function createPlanLearner(options: PlanLearnerOptions = {}) {
       case 'clip':
         return watchClips('hazard', refIds);
       case 'hazardMock':
-        return watchClips(kind, content.clips.map(({ id }) => id));
+        return watchClips(
+          kind,
+          content.clips.map(({ id }) => id),
+        );
       case 'theoryMock':
-        return answerQuestions(drawSample(content.theoryQuestions, THEORY_MOCK.questionCount, getRandom), { kind });
+        return answerQuestions(
+          drawSample(content.theoryQuestions, THEORY_MOCK.questionCount, getRandom),
+          { kind },
+        );
       case 'caseMock': {
         const mock = content.caseMocks.find(({ mockNo }) => String(mockNo) === refIds[0]);
-        return answerQuestions(getCaseQuestions(content, mock?.caseIds ?? []), { kind, refId: refIds[0] });
+        return answerQuestions(getCaseQuestions(content, mock?.caseIds ?? []), {
+          kind,
+          refId: refIds[0],
+        });
       }
     }
   }
@@ -113,7 +126,8 @@ export async function createPlanLearner(options: PlanLearnerOptions = {}) {
 
   async function getPlan() {
     const { plan } = await getRevisionDay();
-    if (!plan) throw new Error('There is no plan, because no test in daysToTests is today or later');
+    if (!plan)
+      throw new Error('There is no plan, because no test in daysToTests is today or later');
     return plan;
   }
 

@@ -8,16 +8,27 @@ function evaluateInLondon(expression: string): unknown {
   const script = `const { formatIsoDate, getCalendarDay, getDayStart, parseIsoDate } =
     require('./domain/calendar/calendarDay.ts'); console.log(JSON.stringify(${expression}))`;
   const env = { ...process.env, TZ: 'Europe/London' };
-  return JSON.parse(execFileSync(process.execPath, ['--import', 'tsx', '-e', script], { env }).toString());
+  return JSON.parse(
+    execFileSync(process.execPath, ['--import', 'tsx', '-e', script], { env }).toString(),
+  );
 }
 
-const getDay = (year: number, month: number, date: number) => getCalendarDay(new Date(year, month - 1, date));
+const getDay = (year: number, month: number, date: number) =>
+  getCalendarDay(new Date(year, month - 1, date));
 
 test('changes day at local midnight on both sides of each clock change', () => {
-  const times = ['2027-03-27T23:59Z', '2027-03-28T22:59Z', '2027-03-28T23:00Z', '2027-10-30T23:00Z', '2027-10-31T23:59Z'];
+  const times = [
+    '2027-03-27T23:59Z',
+    '2027-03-28T22:59Z',
+    '2027-03-28T23:00Z',
+    '2027-10-30T23:00Z',
+    '2027-10-31T23:59Z',
+  ];
 
   expect(
-    evaluateInLondon(`${JSON.stringify(times)}.map((time) => formatIsoDate(getCalendarDay(Date.parse(time))))`),
+    evaluateInLondon(
+      `${JSON.stringify(times)}.map((time) => formatIsoDate(getCalendarDay(Date.parse(time))))`,
+    ),
   ).toEqual(['2027-03-27', '2027-03-28', '2027-03-29', '2027-10-31', '2027-10-31']);
 });
 
@@ -35,16 +46,21 @@ test('stores and reads back a leap day', () => {
   expect(parseIsoDate('2028-02-29')).toBe(day);
 });
 
-test.each(['', 'soon', '2027-02-30', '2027-13-01', '2027', '2027-01-10T09:00'])('reads %j as no date', (text) => {
-  expect(parseIsoDate(text)).toBeNull();
-});
+test.each(['', 'soon', '2027-02-30', '2027-13-01', '2027', '2027-01-10T09:00'])(
+  'reads %j as no date',
+  (text) => {
+    expect(parseIsoDate(text)).toBeNull();
+  },
+);
 
 test('moves from the 31st of December to the start of the next year', () => {
   expect(getMonthStart(getDay(2027, 12, 31), 1)).toBe(getDay(2028, 1, 1));
 });
 
 test('lays out a month that starts on a Sunday across six weeks from Monday', () => {
-  const dates = getMonthGrid(getDay(2027, 8, 1)).map((week) => week.map((day) => day && getDayStart(day).getDate()));
+  const dates = getMonthGrid(getDay(2027, 8, 1)).map((week) =>
+    week.map((day) => day && getDayStart(day).getDate()),
+  );
 
   expect(dates[0]).toEqual([null, null, null, null, null, null, 1]);
   expect(dates[5]).toEqual([30, 31, null, null, null, null, null]);

@@ -1,7 +1,11 @@
 import { estimateMockScore, type TopicEvidence } from './mockEstimate';
 
 /** Fourteen banks of equal size, of which the first `triedCount` have the same answers. */
-function createEvidence(triedCount: number, answeredCount: number, accuracy: number): TopicEvidence[] {
+function createEvidence(
+  triedCount: number,
+  answeredCount: number,
+  accuracy: number,
+): TopicEvidence[] {
   return Array.from({ length: 14 }, (_topic, index) => ({
     questionCount: 60,
     answeredCount: index < triedCount ? answeredCount : 0,
@@ -28,7 +32,9 @@ test('centres the range on an even accuracy', () => {
 });
 
 test('widens the range when the same number of answers leaves topics untried', () => {
-  expect(getRange(createEvidence(3, 56, 0.75)).width).toBeGreaterThan(getRange(createEvidence(14, 12, 0.75)).width);
+  expect(getRange(createEvidence(3, 56, 0.75)).width).toBeGreaterThan(
+    getRange(createEvidence(14, 12, 0.75)).width,
+  );
 });
 
 test('stays a range within 100 for a perfect record', () => {

@@ -71,7 +71,10 @@ export function allocateTasks(input: AllocationInput): Task[] {
     }
   }
 
-  const targetMinutes = Math.max(getRequiredMinutes(tracks), getPaceMinutes(tracks) + sumMinutes(reviews));
+  const targetMinutes = Math.max(
+    getRequiredMinutes(tracks),
+    getPaceMinutes(tracks) + sumMinutes(reviews),
+  );
   const pacedTasks = paceTasks(tracks);
   selectReviews(Math.min(dailyMinutes, usedMinutes + dailyMinutes * FIRST_REVIEW_SHARE));
   selectNewTasks(

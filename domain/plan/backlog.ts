@@ -42,7 +42,10 @@ export function getTheoryBacklog(input: PlanInput): Task[] {
       isDone: card !== null,
     });
   }
-  return orderByLesson(input, (bankId) => tasksByBankId.get(bankId) ?? []);
+  return orderByLesson(input, (bankId) => ({
+    tasks: tasksByBankId.get(bankId) ?? [],
+    totalCount: content.banksById.get(bankId)?.questionCount ?? 0,
+  }));
 }
 
 /** Leaves out the cases of the next `mockCount` mocks, and returns the numbers of those mocks. */
@@ -72,23 +75,30 @@ export function getCaseBacklog(input: PlanInput, mockCount: number) {
   const reservedCaseIds = new Set(reservedMocks.flatMap(({ caseIds }) => caseIds));
 
   const cases = content.cases
-    .filter(({ id }) => newCaseIds.has(id) && !reservedCaseIds.has(id))
+    .filter(({ id }) => !reservedCaseIds.has(id))
     .filter(({ id }) => !getMissingModule({ kind: 'caseStudy', refId: id }, access, content));
-  const tasks = orderByLesson(input, (bankId) =>
-    cases
-      .filter(({ subject }) => CASE_SUBJECT_BANK_IDS[subject] === bankId)
-      .map(({ id, questionCount }) => ({
-        kind: 'case',
-        refId: id,
-        minutes: TASK_MINUTES.caseScenario + questionCount * TASK_MINUTES.caseQuestion,
-        isDone: !unfinishedCaseIds.has(id),
-      })),
-  );
+  const tasks = orderByLesson(input, (bankId) => {
+    const bankCases = cases.filter(({ subject }) => CASE_SUBJECT_BANK_IDS[subject] === bankId);
+    return {
+      totalCount: bankCases.length,
+      tasks: bankCases
+        .filter(({ id }) => newCaseIds.has(id))
+        .map(({ id, questionCount }) => ({
+          kind: 'case',
+          refId: id,
+          minutes: TASK_MINUTES.caseScenario + questionCount * TASK_MINUTES.caseQuestion,
+          isDone: !unfinishedCaseIds.has(id),
+        })),
+    };
+  });
   return { tasks, mockNumbers: reservedMocks.map(({ mockNo }) => mockNo) };
 }
 
 /** Unseen clips, less a few that are kept for a coming mock, then clips with a low best score. */
-export function getClipBacklog(input: Pick<PlanInput, 'content' | 'access' | 'clips'>, hasMockAhead: boolean): Task[] {
+export function getClipBacklog(
+  input: Pick<PlanInput, 'content' | 'access' | 'clips'>,
+  hasMockAhead: boolean,
+): Task[] {
   const { content, access } = input;
   const clips = content.clips
     .filter(({ mockOnly }) => !mockOnly)

@@ -9,11 +9,17 @@ import { REVIEW_ROUND_SIZE } from '../review/reviewQueue';
 const ALL_IN_21_DAYS = { theory: 21, hazard: 21, caseStudies: 21 };
 
 const getTasks = (plan: DailyPlan) => plan.items.flatMap((item) => item.tasks);
-const getTaskKeys = (plan: DailyPlan) => getTasks(plan).map(({ kind, refId }) => `${kind}:${refId}`);
-const getRefIds = (plan: DailyPlan, kind: TaskKind) => getTasks(plan).flatMap((task) => (task.kind === kind ? task.refId : []));
+const getTaskKeys = (plan: DailyPlan) =>
+  getTasks(plan).map(({ kind, refId }) => `${kind}:${refId}`);
+const getRefIds = (plan: DailyPlan, kind: TaskKind) =>
+  getTasks(plan).flatMap((task) => (task.kind === kind ? task.refId : []));
 
 /** Calls `inspect` with each day's plan, then completes that plan. */
-async function followPlan(learner: PlanLearner, dayCount: number, inspect: (plan: DailyPlan) => Promise<void>) {
+async function followPlan(
+  learner: PlanLearner,
+  dayCount: number,
+  inspect: (plan: DailyPlan) => Promise<void>,
+) {
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
     const plan = await learner.getPlan();
     await inspect(plan);
@@ -46,7 +52,9 @@ describe('over 21 days', () => {
       for (const id of getRefIds(plan, 'study')) plannedTopicIds.add(id);
       const bankIds = plan.items.map(({ bankId }) => bankId);
       expect(
-        learner.content.studyTopics.filter(({ id, linkedBankId }) => bankIds.includes(linkedBankId) && !plannedTopicIds.has(id)),
+        learner.content.studyTopics.filter(
+          ({ id, linkedBankId }) => bankIds.includes(linkedBankId) && !plannedTopicIds.has(id),
+        ),
       ).toEqual([]);
     });
   });
@@ -60,7 +68,9 @@ describe('over 21 days', () => {
       const mock = content.caseMocks.find((caseMock) => String(caseMock.mockNo) === mockNo);
       if (!mock) return;
       const latestAnswers = await storage.statistics.getLatestAnswers();
-      seenCounts.push(getCaseQuestions(content, mock.caseIds).filter(({ id }) => latestAnswers.has(id)).length);
+      seenCounts.push(
+        getCaseQuestions(content, mock.caseIds).filter(({ id }) => latestAnswers.has(id)).length,
+      );
     });
 
     expect(seenCounts).toEqual([0, 0, 0]);
@@ -70,23 +80,38 @@ describe('over 21 days', () => {
 test.each([
   { hasMockAhead: true, expectedCount: 15 },
   { hasMockAhead: false, expectedCount: 20 },
-])('plans $expectedCount of 20 clips when hasMockAhead is $hasMockAhead', async ({ hasMockAhead, expectedCount }) => {
-  const { content } = await createPlanLearner();
-  const clips = Array.from({ length: 20 }, (_clip, index) => ({
-    id: `clip-${index}`, title: '', thumbnailAsset: '', durationMs: 0, freeTrial: false, mockOnly: false, hazardCount: 1,
-  }));
+])(
+  'plans $expectedCount of 20 clips when hasMockAhead is $hasMockAhead',
+  async ({ hasMockAhead, expectedCount }) => {
+    const { content } = await createPlanLearner();
+    const clips = Array.from({ length: 20 }, (_clip, index) => ({
+      id: `clip-${index}`,
+      title: '',
+      thumbnailAsset: '',
+      durationMs: 0,
+      freeTrial: false,
+      mockOnly: false,
+      hazardCount: 1,
+    }));
 
-  const backlog = getClipBacklog(
-    { content: createContentIndex({ ...content, clips }), access: { ownedModules: [1], theoryMockStarts: 0 }, clips: new Map() },
-    hasMockAhead,
-  );
+    const backlog = getClipBacklog(
+      {
+        content: createContentIndex({ ...content, clips }),
+        access: { ownedModules: [1], theoryMockStarts: 0 },
+        clips: new Map(),
+      },
+      hasMockAhead,
+    );
 
-  expect(backlog).toHaveLength(expectedCount);
-});
+    expect(backlog).toHaveLength(expectedCount);
+  },
+);
 
 test('starts with the study topic and questions of a weak bank', async () => {
   const learner = await createPlanLearner({ daysToTests: { theory: 21 } });
-  const signQuestions = learner.content.questions.filter(({ bankId }) => bankId === 'road-and-traffic-signs');
+  const signQuestions = learner.content.questions.filter(
+    ({ bankId }) => bankId === 'road-and-traffic-signs',
+  );
   await learner.answerQuestions(signQuestions.slice(0, 10), { isCorrect: false });
   learner.advanceDays(1);
 
@@ -102,11 +127,16 @@ test('asks for more minutes after missed days', async () => {
 
   learner.advanceDays(4);
 
-  expect(sumMinutes(getTasks(await learner.getPlan()))).toBeGreaterThan(sumMinutes(getTasks(firstPlan)));
+  expect(sumMinutes(getTasks(await learner.getPlan()))).toBeGreaterThan(
+    sumMinutes(getTasks(firstPlan)),
+  );
 });
 
 test('gives scarce minutes to the nearest test', async () => {
-  const learner = await createPlanLearner({ daysToTests: { theory: 4, caseStudies: 60 }, dailyMinutes: 30 });
+  const learner = await createPlanLearner({
+    daysToTests: { theory: 4, caseStudies: 60 },
+    dailyMinutes: 30,
+  });
 
   const plan = await learner.getPlan();
 
@@ -147,7 +177,9 @@ describe('during the trial', () => {
   test('keeps the last free mock in the plan once it has been taken', async () => {
     const learner = await createPlanLearner({ daysToTests: { theory: 6 }, ownedModules: [] });
     for (let count = 0; count < 3; count++) await learner.storage.access.adjustMockStarts(1);
-    await learner.answerQuestions(learner.content.theoryQuestions.slice(0, 100), { kind: 'theoryMock' });
+    await learner.answerQuestions(learner.content.theoryQuestions.slice(0, 100), {
+      kind: 'theoryMock',
+    });
 
     const plan = await learner.getPlan();
 
@@ -159,10 +191,14 @@ describe('during the trial', () => {
 describe('a test date', () => {
   test('that is today gives one round of review and nothing new', async () => {
     const learner = await createPlanLearner({ daysToTests: { theory: 1 } });
-    await learner.answerQuestions(learner.content.theoryQuestions.slice(0, 50), { isCorrect: false });
+    await learner.answerQuestions(learner.content.theoryQuestions.slice(0, 50), {
+      isCorrect: false,
+    });
     learner.advanceDays(1);
 
-    expect(getTasks(await learner.getPlan()).map(({ kind }) => kind)).toEqual(Array(REVIEW_ROUND_SIZE).fill('review'));
+    expect(getTasks(await learner.getPlan()).map(({ kind }) => kind)).toEqual(
+      Array(REVIEW_ROUND_SIZE).fill('review'),
+    );
   });
 
   test('that is tomorrow gives a day within the chosen minutes, and reports the shortfall', async () => {

@@ -20,7 +20,10 @@ test('has nothing due on the day of the first answers, and names the next day', 
   const learner = await createPlanLearner();
   await learner.answerQuestions(learner.content.questions.slice(0, 5), { isCorrect: false });
 
-  expect(await getQueue(learner)).toMatchObject({ remaining: [], nextDueDay: learner.getToday() + 1 });
+  expect(await getQueue(learner)).toMatchObject({
+    remaining: [],
+    nextDueDay: learner.getToday() + 1,
+  });
 });
 
 test('offers no more of a backlog once the daily limit is answered', async () => {
@@ -32,7 +35,11 @@ test('offers no more of a backlog once the daily limit is answered', async () =>
   await learner.answerQuestions(scheduled);
 
   expect(scheduled).toHaveLength(DAILY_REVIEW_LIMIT);
-  expect(await getQueue(learner)).toEqual({ scheduled, remaining: [], nextDueDay: learner.getToday() + 1 });
+  expect(await getQueue(learner)).toEqual({
+    scheduled,
+    remaining: [],
+    nextDueDay: learner.getToday() + 1,
+  });
 });
 
 test('leaves out locked questions that were answered in a free mock', async () => {
@@ -42,12 +49,16 @@ test('leaves out locked questions that were answered in a free mock', async () =
   await learner.answerQuestions(questions, { kind: 'theoryMock', isCorrect: false });
   learner.advanceDays(1);
 
-  expect((await getQueue(learner)).remaining).toEqual(questions.filter(({ bankId }) => banksById.get(bankId ?? '')?.freeTrial));
+  expect((await getQueue(learner)).remaining).toEqual(
+    questions.filter(({ bankId }) => banksById.get(bankId ?? '')?.freeTrial),
+  );
 });
 
 test('leaves out a question that has changed since it was answered', async () => {
   const learner = await createPlanLearner();
-  const outdatedQuestions = learner.content.questions.slice(0, 1).map((question) => ({ ...question, hash: 'old' }));
+  const outdatedQuestions = learner.content.questions
+    .slice(0, 1)
+    .map((question) => ({ ...question, hash: 'old' }));
   await learner.answerQuestions(outdatedQuestions, { isCorrect: false });
   learner.advanceDays(1);
 

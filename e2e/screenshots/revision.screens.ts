@@ -1,7 +1,11 @@
 import { test } from './fixtures';
 import { chooseTestDate, relaunchOnDay, setDay } from '../support/calendar';
 
-const scrollTo = (app, text) => app.getText(text).first().evaluate((element) => element.scrollIntoView());
+const scrollTo = (app, text) =>
+  app
+    .getText(text)
+    .first()
+    .evaluate((element) => element.scrollIntoView());
 
 test.beforeEach(({ app }) => setDay(app, 0));
 

@@ -9,6 +9,7 @@ import { useStartQuiz } from '../quiz/useStartQuiz';
 /** Returns a function that opens what is left of an item. */
 export function useOpenPlanItem(): (item: PlanItem) => void {
   const navigation = useNavigation();
+  const playClip = usePlayClip();
   const startQuiz = useStartQuiz();
   const playClip = usePlayClip();
 

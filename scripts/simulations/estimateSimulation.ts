@@ -33,7 +33,9 @@ export function simulateEstimate(content: ContentIndex, ability: number, history
   while (trials.length < LEARNER_COUNT) {
     const learner = createLearner(content, ability, getRandom);
     const cards = answerQuestions(drawHistory(content, learner, historyKind, getRandom), getRandom);
-    const estimate = estimateMockScore(collectEvidence(content.banks, content.theoryQuestions, cards));
+    const estimate = estimateMockScore(
+      collectEvidence(content.banks, content.theoryQuestions, cards),
+    );
     if (estimate.status !== 'ready') continue;
 
     const score = drawSample(learner, THEORY_MOCK.questionCount, getRandom).filter(
@@ -50,12 +52,19 @@ export function simulateEstimate(content: ContentIndex, ability: number, history
 }
 
 /** Gives each question a probability of a correct answer, so that the bank's mean is `ability`. */
-function createLearner(content: ContentIndex, ability: number, getRandom: RandomSource): ModelQuestion[] {
-  const getNormal = () => Math.sqrt(-2 * Math.log(getRandom())) * Math.cos(2 * Math.PI * getRandom());
+function createLearner(
+  content: ContentIndex,
+  ability: number,
+  getRandom: RandomSource,
+): ModelQuestion[] {
+  const getNormal = () =>
+    Math.sqrt(-2 * Math.log(getRandom())) * Math.cos(2 * Math.PI * getRandom());
   const topicEffects = new Map(content.banks.map(({ id }) => [id, getNormal() * TOPIC_DEVIATION]));
   const entries = content.theoryQuestions.map((question) => ({
     question,
-    odds: Math.exp((topicEffects.get(question.bankId ?? '') ?? 0) + getNormal() * QUESTION_DEVIATION),
+    odds: Math.exp(
+      (topicEffects.get(question.bankId ?? '') ?? 0) + getNormal() * QUESTION_DEVIATION,
+    ),
   }));
 
   const getProbability = (odds: number) => odds / (1 + odds);
@@ -65,10 +74,18 @@ function createLearner(content: ContentIndex, ability: number, getRandom: Random
     const mean = sumBy(entries, ({ odds }) => getProbability(odds * scale)) / entries.length;
     scale *= getOdds(ability) / getOdds(mean);
   }
-  return entries.map(({ question, odds }) => ({ question, correctProbability: getProbability(odds * scale) }));
+  return entries.map(({ question, odds }) => ({
+    question,
+    correctProbability: getProbability(odds * scale),
+  }));
 }
 
-function drawHistory(content: ContentIndex, learner: ModelQuestion[], historyKind: HistoryKind, getRandom: RandomSource): ModelQuestion[] {
+function drawHistory(
+  content: ContentIndex,
+  learner: ModelQuestion[],
+  historyKind: HistoryKind,
+  getRandom: RandomSource,
+): ModelQuestion[] {
   const { min, max } = HISTORY_LENGTH_RANGE;
   const length = min + Math.floor(getRandom() * (max - min));
   if (historyKind === 'random') return drawSample(learner, length, getRandom);
@@ -82,7 +99,11 @@ function drawHistory(content: ContentIndex, learner: ModelQuestion[], historyKin
 function answerQuestions(history: ModelQuestion[], getRandom: RandomSource): ReviewCards {
   const cards: ReviewCards = new Map();
   for (const { question, correctProbability } of history) {
-    const first = { questionHash: question.hash, correct: getRandom() < correctProbability, answeredAt: ANSWER_TIME };
+    const first = {
+      questionHash: question.hash,
+      correct: getRandom() < correctProbability,
+      answeredAt: ANSWER_TIME,
+    };
     const repeat = { ...first, correct: true, answeredAt: ANSWER_TIME + REPEAT_DELAY_MS };
     const card = createReviewCard(first.correct ? [first] : [first, repeat]);
     if (card) cards.set(question.id, card);

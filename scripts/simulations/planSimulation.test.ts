@@ -5,7 +5,11 @@ const FULL_COVERAGE = { studyTopics: 100, theoryQuestions: 100, caseQuestions: 1
 test('90 minutes a day covers everything for three tests in 21 days, with all 8 mocks', async () => {
   const result = await simulatePlan(90);
 
-  expect(result).toMatchObject({ coveragePercentages: FULL_COVERAGE, mockCount: 8, warningDayCount: 0 });
+  expect(result).toMatchObject({
+    coveragePercentages: FULL_COVERAGE,
+    mockCount: 8,
+    warningDayCount: 0,
+  });
   expect(result.maxMinutes).toBeLessThanOrEqual(90);
 });
 
@@ -20,4 +24,8 @@ test('45 minutes a day is reported as too little on every day, and is never exce
 
   expect(result.warningDayCount).toBe(21);
   expect(result.maxMinutes).toBeLessThanOrEqual(45);
+});
+
+test('45 minutes a day still teaches every study topic', async () => {
+  expect((await simulatePlan(45)).coveragePercentages.studyTopics).toBe(100);
 });

@@ -13,12 +13,19 @@ async function printSimulations(): Promise<void> {
   const { content } = await createTestDevice().launch();
   console.table(
     HISTORY_KINDS.flatMap((historyKind) =>
-      ABILITIES.map((ability) => ({ historyKind, ability, ...simulateEstimate(content, ability, historyKind) })),
+      ABILITIES.map((ability) => ({
+        historyKind,
+        ability,
+        ...simulateEstimate(content, ability, historyKind),
+      })),
     ),
   );
 
   for (const scenario of PLAN_SCENARIOS) {
-    console.log({ ...scenario, ...(await simulatePlan(scenario.dailyMinutes, scenario.missedDayIndexes)) });
+    console.log({
+      ...scenario,
+      ...(await simulatePlan(scenario.dailyMinutes, scenario.missedDayIndexes)),
+    });
   }
 }
 

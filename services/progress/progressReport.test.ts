@@ -23,7 +23,10 @@ test('reports the latest answers beside the lifetime percentage', async () => {
 
   const [topic] = (await loadTheoryProgress(learner.storage)).topics;
 
-  expect(topic).toMatchObject({ lifetimePercentage: 50, coverage: { seenCount: 10, correctCount: 10 } });
+  expect(topic).toMatchObject({
+    lifetimePercentage: 50,
+    coverage: { seenCount: 10, correctCount: 10 },
+  });
 });
 
 test('counts only the free bank and the free case during the trial', async () => {

@@ -21,7 +21,14 @@ async function saveOneAnswer(kind: 'topic' | 'theoryMock') {
   const storage = await device.launch();
   const now = device.clock.getNow();
   const questions = storage.content.questions.slice(0, 2);
-  const attempt = createAttempt({ id: 'id', kind, refId: '', deviceId: storage.deviceId, now, questions });
+  const attempt = createAttempt({
+    id: 'id',
+    kind,
+    refId: '',
+    deviceId: storage.deviceId,
+    now,
+    questions,
+  });
   await storage.attempts.insertUnlessRunning(attempt);
   await loadReviewCards(storage);
   const answers = attempt.answers.map((answer) => ({ ...answer, chosenIndex: 0, answeredAt: now }));
@@ -47,10 +54,14 @@ test('schedules a mock answer only once the mock is submitted', async () => {
 test('derives the same cards on a device that receives the attempts in reverse order', async () => {
   const first = await createDeviceWithProgress();
   const second = await createTestDevice().launch();
-  const attempts = await first.progressDatabase.read((transaction) => selectAttempts(transaction, 'ORDER BY started_at DESC'));
+  const attempts = await first.progressDatabase.read((transaction) =>
+    selectAttempts(transaction, 'ORDER BY started_at DESC'),
+  );
 
   for (const attempt of attempts) {
-    await second.progressDatabase.write((transaction) => replaceAttempts(transaction, [attempt], { isPending: false }));
+    await second.progressDatabase.write((transaction) =>
+      replaceAttempts(transaction, [attempt], { isPending: false }),
+    );
     await loadReviewCards(second);
   }
 

@@ -5,6 +5,7 @@ import { HAZARD_MOCK } from '@/domain/attempts/mockRules';
 import { useHazardMockHistory } from '@/hooks/progress/useProgressReports';
 
 import { MockHistoryCard } from './MockHistoryCard';
+import { HazardProgressSection } from '../hazard/HazardProgressSection';
 
 export function HazardProgress() {
   const navigation = useNavigation();
@@ -20,6 +21,7 @@ export function HazardProgress() {
         maxScore={HAZARD_MOCK.maxScore}
         onStart={() => navigation.navigate('HazardMockStart')}
       />
+      <HazardProgressSection />
     </>
   );
 }
