@@ -37,7 +37,7 @@ test('an item opens with one tap and ticks itself off, and the others stay', asy
   await app.answerQuestion({ isCorrect: false });
   await relaunchOnDay(app, 1, '/plan/dates');
   await chooseTestDate(app, 'Theory test', 'Friday 29 January 2027');
-  await app.tap('See today’s plan');
+  await app.tap("See today's plan");
   const studyItemText = await app.getButton(/^Read \d+ study topic/).innerText();
 
   await app.tap(/^Review 1 question/);
@@ -51,11 +51,21 @@ test('an item opens with one tap and ticks itself off, and the others stay', asy
   });
 });
 
+test('Home opens the first study topic of a new plan', async ({ app, page }) => {
+  await app.open('/plan/dates');
+  await chooseTestDate(app, 'Theory test', 'Friday 29 January 2027');
+  await app.tap('Back');
+
+  await app.tap(/^Read \d+ study topic/);
+
+  await expect(page).toHaveURL(/how-the-tests-work/);
+});
+
 test('too few minutes are reported until the learner adds more', async ({ app }) => {
   await app.open('/plan/dates');
   await app.unlockModules();
   await chooseTestDate(app, 'Theory test', 'Monday 25 January 2027');
-  await expect(app.getText(/^45 min a day won’t cover everything/)).toBeVisible();
+  await expect(app.getText(/^45 min a day won't cover everything/)).toBeVisible();
 
   await app.tap('Increase time each day');
   await app.tap('Increase time each day');

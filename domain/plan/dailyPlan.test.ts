@@ -1,6 +1,6 @@
 import { createPlanLearner, type PlanLearner } from '@/dev/testing/planLearner';
 
-import { sumMinutes } from './allocation';
+import { sumMinutes } from './durations';
 import { getClipBacklog } from './backlog';
 import type { DailyPlan, TaskKind } from './planTypes';
 import { createContentIndex, getCaseQuestions } from '../content/contentIndex';
@@ -153,6 +153,17 @@ test('offers a missed mock on the next day, and then drops it', async () => {
   }
 
   expect(mockCounts).toEqual([0, 1, 1, 0]);
+});
+
+test.each([
+  { dailyMinutes: 15, expected: ['theoryMock'] },
+  { dailyMinutes: 90, expected: ['theoryMock', 'caseMock'] },
+])('plans $expected when two mocks fall on a day of $dailyMinutes minutes', async ({ dailyMinutes, expected }) => {
+  const learner = await createPlanLearner({ daysToTests: { theory: 2, caseStudies: 4 }, dailyMinutes });
+
+  const kinds = (await learner.getPlan()).items.map(({ kind }) => kind);
+
+  expect(kinds.filter((kind) => kind.endsWith('Mock'))).toEqual(expected);
 });
 
 describe('during the trial', () => {

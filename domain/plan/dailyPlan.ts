@@ -25,7 +25,7 @@ export function createDailyPlan(input: PlanInput, reviewQueue: ReviewQueue): Dai
   const tests = getUpcomingTests(testDays, today);
   if (tests.length === 0) return null;
 
-  // A test that is today gets no new material and no mock, and limits the reviews to one round.
+  // A test that is today gets no new material. Its day has no mock, and one round of reviews.
   const laterTests = tests.filter(({ daysLeft }) => daysLeft > 0);
   const isTestToday = laterTests.length < tests.length;
   const reviews = createReviewTasks(reviewQueue).slice(
@@ -34,9 +34,9 @@ export function createDailyPlan(input: PlanInput, reviewQueue: ReviewQueue): Dai
   );
   const tracks = laterTests.map((test) => createTrack(input, test));
 
-  const mock = getMockTask(input, tracks);
+  const mocks = isTestToday ? [] : createMockTasks(input, tracks);
   return {
-    items: groupTasks(allocateTasks({ tracks, mock, reviews, dailyMinutes })),
+    items: groupTasks(allocateTasks({ tracks, mocks, reviews, dailyMinutes })),
     requiredMinutes: getRequiredMinutes(tracks),
     laterMocks: tracks
       .flatMap((track) => track.mocks)
@@ -54,20 +54,12 @@ function createReviewTasks({ scheduled, remaining }: ReviewQueue): Task[] {
   }));
 }
 
-/** A day has at most one mock: that of the nearest test. */
-function getMockTask({ today, mocks }: PlanInput, tracks: Track[]): Task | null {
-  const mock = tracks.flatMap((track) => track.mocks).find(({ day }) => day === today);
-  if (!mock) return null;
-
-  const { kind, refId } = mock;
-  const activities = mocks.filter((activity) => activity.kind === kind);
-  return {
-    kind,
-    refId,
-    minutes: TASK_MINUTES[kind],
-    isDone: activities.some(({ isSubmittedToday }) => isSubmittedToday),
-    isRunning: activities.some(({ isRunning }) => isRunning),
-  };
+function createMockTasks({ today, mocks }: PlanInput, tracks: Track[]): Task[] {
+  const dueMocks = tracks.flatMap((track) => track.mocks).filter(({ day }) => day === today);
+  return dueMocks.map(({ kind, refId }) => {
+    const activities = mocks.filter((activity) => activity.kind === kind);
+    return { kind, refId, minutes: TASK_MINUTES[kind], isDone: activities.some(({ isSubmittedToday }) => isSubmittedToday), isRunning: activities.some(({ isRunning }) => isRunning) };
+  });
 }
 
 function groupTasks(tasks: Task[]): PlanItem[] {

@@ -1,3 +1,6 @@
+import type { Task } from './planTypes';
+import { sumBy } from '../statistics/sum';
+
 /** Assumed minutes for each kind of work, with the time to read its explanation. */
 export const TASK_MINUTES = {
   newQuestion: 0.5,
@@ -19,3 +22,8 @@ export function getSufficientDailyMinutes(requiredMinutes: number): number | nul
   const { max, step } = DAILY_MINUTES_RANGE;
   return requiredMinutes > max ? null : Math.ceil(requiredMinutes / step) * step;
 }
+
+export function sumMinutes(tasks: Task[]): number {
+  return sumBy(tasks, (task) => task.minutes);
+}
+

@@ -1,4 +1,4 @@
-import { sumMinutes } from './allocation';
+import { sumMinutes } from './durations';
 import type { DailyPlan, MockKind, PlanItem, Task } from './planTypes';
 import type { ContentIndex } from '../content/contentIndex';
 import { formatCount, formatDuration } from '../text/formatting';

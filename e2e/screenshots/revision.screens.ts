@@ -1,4 +1,4 @@
-import { test } from './fixtures';
+import { expect, test } from './fixtures';
 import { chooseTestDate, relaunchOnDay, setDay } from '../support/calendar';
 
 const scrollTo = (app, text) =>
@@ -15,10 +15,13 @@ test('Progress', async ({ app, capture }) => {
   await app.unlockModules();
   await capture('progress-empty');
   await app.loadSampleProgress();
+  await expect(app.getText(/^\d+ to \d+$/)).toBeVisible();
   await capture('progress-theory');
   await scrollTo(app, 'By topic');
   await capture('progress-topics');
   await app.choose('Hazard');
+  await capture('progress-hazard-empty');
+  await app.runDeveloperAction('Load hazard attempts');
   await capture('progress-hazard');
   await app.choose('Case studies');
   await capture('progress-cases');
@@ -34,13 +37,14 @@ test('the daily plan', async ({ app, capture }) => {
   await app.tap('Close');
   await chooseTestDate(app, 'Hazard perception test', 'Friday 29 January 2027');
   await chooseTestDate(app, 'Case studies test', 'Saturday 30 January 2027');
-  await app.tap('See today’s plan');
+  await app.tap("See today's plan");
   await capture('plan-trial');
   await app.tap('Back');
   await capture('plan-home-first-use');
 
   await app.unlockModules();
   await app.loadSampleProgress();
+  await expect(app.getText('Review now')).toBeVisible();
   await capture('plan-home');
   await scrollTo(app, 'Due for review');
   await capture('plan-home-today');
@@ -60,7 +64,7 @@ test('a finished day', async ({ app, capture }) => {
   await app.answerQuestion({ isCorrect: false });
   await relaunchOnDay(app, 1, '/plan/dates');
   await chooseTestDate(app, 'Theory test', 'Tuesday 12 January 2027');
-  await app.tap('See today’s plan');
+  await app.tap("See today's plan");
   await app.tap(/^Review 1 question/);
   await app.answerQuestion({ isCorrect: true });
   await app.tap('Finish');

@@ -1,5 +1,5 @@
 import { createPlanLearner } from '@/dev/testing/planLearner';
-import { sumMinutes } from '@/domain/plan/allocation';
+import { sumMinutes } from '@/domain/plan/durations';
 import type { Task } from '@/domain/plan/planTypes';
 import { getCoverage } from '@/domain/statistics/coverage';
 import { getPercentage } from '@/domain/statistics/percentage';

@@ -4,7 +4,7 @@ import type { ReviewCards } from '@/domain/review/reviewCard';
 import type { AppStorage } from '../storage/appStorage';
 
 /** Small enough that one batch of a heavy learner's cards takes less than a frame. */
-export const REBUILD_BATCH_SIZE = 50;
+export const REBUILD_BATCH_SIZE = 100;
 
 /** Brings the cached cards up to date with the stored answers, and returns them. */
 export async function loadReviewCards({ progressDatabase }: AppStorage): Promise<ReviewCards> {

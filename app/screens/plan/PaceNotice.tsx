@@ -21,7 +21,7 @@ export function PaceNotice({ plan }: { plan: DailyPlan }) {
     <Notice
       tone="warning"
       icon="clock"
-      message={`${dailyTime} a day won’t cover everything in time, so the most useful work comes first.${advice}`}
+      message={`${dailyTime} a day won't cover everything in time, so the most useful work comes first.${advice}`}
     />
   );
 }

@@ -21,6 +21,8 @@ import { useOpenPlanItem } from '@/hooks/plan/useOpenPlanItem';
 import { LockedModuleRows } from './LockedModuleRows';
 import { PaceNotice } from './PaceNotice';
 
+const LISTED_MOCK_COUNT = 3;
+
 export interface PlanDetailsProps {
   plan: DailyPlan;
   today: CalendarDay;
@@ -50,7 +52,7 @@ export function PlanDetails({ plan, today, testDays, onEdit }: PlanDetailsProps)
       {Object.values(testDays).includes(today) && (
         <Notice
           icon="sun"
-          message="Good luck today. Keep revision light, and take your photocard licence."
+          message="Good luck today. Remember to take your driving licence."
         />
       )}
       {plan.items.length > 0 && (
@@ -72,9 +74,9 @@ export function PlanDetails({ plan, today, testDays, onEdit }: PlanDetailsProps)
       <LockedModuleRows testDays={testDays} today={today} />
       {plan.laterMocks.length > 0 && (
         <>
-          <SectionHeader title="Mocks coming up" />
+          <SectionHeader title="Next mocks" />
           <RowGroup>
-            {plan.laterMocks.map(({ kind, day }) => (
+            {plan.laterMocks.slice(0, LISTED_MOCK_COUNT).map(({ kind, day }) => (
               <ListRow
                 key={`${kind}:${day}`}
                 icon={TASK_ICONS[kind]}
@@ -87,7 +89,7 @@ export function PlanDetails({ plan, today, testDays, onEdit }: PlanDetailsProps)
         </>
       )}
       <AppText variant="secondary" color="textMuted" align="center">
-        Times are estimates. The plan is remade each day from what you’ve done, and can’t promise a
+        Times are estimates. The plan is remade each day from what you&apos;ve done, and can&apos;t promise a
         pass.
       </AppText>
     </>

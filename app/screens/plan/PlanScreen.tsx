@@ -18,7 +18,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
   return (
     <Screen>
       <ScreenHeader
-        title="Today’s plan"
+        title="Today's plan"
         trailing={
           <IconButton icon="sliders" label="Change dates and time" onPress={openTestDates} />
         }
@@ -34,7 +34,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>) {
         ) : (
           <EmptyState
             title="No test coming up"
-            message="Add a test date and we’ll plan each day’s revision up to it."
+            message="Add a test date and we'll plan each day's revision up to it."
           >
             <ActionButton label="Add a test date" onPress={openTestDates} />
           </EmptyState>

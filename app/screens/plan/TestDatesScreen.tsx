@@ -45,7 +45,7 @@ export function TestDatesScreen({ navigation }: ScreenProps<'TestDates'>) {
       <ScreenHeader title="Dates and time" />
       <ScreenBody>
         <AppText color="textMuted">
-          Each test is booked separately. Add the dates you have, and we’ll plan for those.
+          Each test is booked separately. Add the dates you have, and we&apos;ll plan for those.
         </AppText>
         <RowGroup>
           {TEST_IDS.map((testId) => (
@@ -78,7 +78,7 @@ export function TestDatesScreen({ navigation }: ScreenProps<'TestDates'>) {
       <ScreenFooter
         primary={
           <ActionButton
-            label="See today’s plan"
+            label="See today's plan"
             disabled={getUpcomingTests(testDays, today).length === 0}
             onPress={() => navigation.popTo('Plan')}
           />

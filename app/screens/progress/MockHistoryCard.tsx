@@ -1,8 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@/components/AppText';
 import { ActionButton } from '@/components/Buttons/ActionButton';
 import { MockHistoryChart, type MockHistoryChartProps } from '@/components/Charts/MockHistoryChart';
 import { Card } from '@/components/Layout/Card';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
+import { SPACING } from '@/constants/layout';
 import type { MockKind } from '@/domain/plan/planTypes';
 import { useAccessGate } from '@/hooks/data/useAccess';
 
@@ -37,6 +40,7 @@ export function MockHistoryCard({ kind, onStart, ...chartProps }: MockHistoryCar
         <ActionButton
           label="Take a mock test"
           variant="secondary"
+          style={styles.button}
           icon={isLocked({ kind }) ? 'lock' : undefined}
           onPress={() => openWithAccess({ kind }, onStart)}
         />
@@ -44,3 +48,7 @@ export function MockHistoryCard({ kind, onStart, ...chartProps }: MockHistoryCar
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginTop: SPACING.sm },
+});
