@@ -68,13 +68,22 @@ export function allocateTasks({ tracks, mocks, reviews, dailyMinutes }: Allocati
   }
 
   const batches = paceBacklogs(tracks);
-  const targetMinutes = Math.max(getRequiredMinutes(tracks), getPaceMinutes(tracks) + sumMinutes(reviews));
+  const targetMinutes = Math.max(
+    getRequiredMinutes(tracks),
+    getPaceMinutes(tracks) + sumMinutes(reviews),
+  );
 
   mocks.forEach((mock, index) => selectTasks([mock], index === 0 ? Infinity : dailyMinutes));
   selectReviews(Math.min(dailyMinutes, usedMinutes + dailyMinutes * FIRST_REVIEW_SHARE));
-  selectBatches(batches.filter(({ dayOffset }) => dayOffset < 1), dailyMinutes);
+  selectBatches(
+    batches.filter(({ dayOffset }) => dayOffset < 1),
+    dailyMinutes,
+  );
   selectReviews(dailyMinutes);
-  selectBatches(batches.filter(({ dayOffset }) => dayOffset >= 1), Math.min(dailyMinutes, targetMinutes));
+  selectBatches(
+    batches.filter(({ dayOffset }) => dayOffset >= 1),
+    Math.min(dailyMinutes, targetMinutes),
+  );
   return [...selectedTasks.values()];
 }
 

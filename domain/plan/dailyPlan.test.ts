@@ -1,7 +1,7 @@
 import { createPlanLearner, type PlanLearner } from '@/dev/testing/planLearner';
 
-import { sumMinutes } from './durations';
 import { getClipBacklog } from './backlog';
+import { sumMinutes } from './durations';
 import type { DailyPlan, TaskKind } from './planTypes';
 import { createContentIndex, getCaseQuestions } from '../content/contentIndex';
 import { REVIEW_ROUND_SIZE } from '../review/reviewQueue';
@@ -158,13 +158,19 @@ test('offers a missed mock on the next day, and then drops it', async () => {
 test.each([
   { dailyMinutes: 15, expected: ['theoryMock'] },
   { dailyMinutes: 90, expected: ['theoryMock', 'caseMock'] },
-])('plans $expected when two mocks fall on a day of $dailyMinutes minutes', async ({ dailyMinutes, expected }) => {
-  const learner = await createPlanLearner({ daysToTests: { theory: 2, caseStudies: 4 }, dailyMinutes });
+])(
+  'plans $expected when two mocks fall on a day of $dailyMinutes minutes',
+  async ({ dailyMinutes, expected }) => {
+    const learner = await createPlanLearner({
+      daysToTests: { theory: 2, caseStudies: 4 },
+      dailyMinutes,
+    });
 
-  const kinds = (await learner.getPlan()).items.map(({ kind }) => kind);
+    const kinds = (await learner.getPlan()).items.map(({ kind }) => kind);
 
-  expect(kinds.filter((kind) => kind.endsWith('Mock'))).toEqual(expected);
-});
+    expect(kinds.filter((kind) => kind.endsWith('Mock'))).toEqual(expected);
+  },
+);
 
 describe('during the trial', () => {
   test('plans only free content', async () => {

@@ -58,7 +58,13 @@ function createMockTasks({ today, mocks }: PlanInput, tracks: Track[]): Task[] {
   const dueMocks = tracks.flatMap((track) => track.mocks).filter(({ day }) => day === today);
   return dueMocks.map(({ kind, refId }) => {
     const activities = mocks.filter((activity) => activity.kind === kind);
-    return { kind, refId, minutes: TASK_MINUTES[kind], isDone: activities.some(({ isSubmittedToday }) => isSubmittedToday), isRunning: activities.some(({ isRunning }) => isRunning) };
+    return {
+      kind,
+      refId,
+      minutes: TASK_MINUTES[kind],
+      isDone: activities.some(({ isSubmittedToday }) => isSubmittedToday),
+      isRunning: activities.some(({ isRunning }) => isRunning),
+    };
   });
 }
 

@@ -26,4 +26,3 @@ export function getSufficientDailyMinutes(requiredMinutes: number): number | nul
 export function sumMinutes(tasks: Task[]): number {
   return sumBy(tasks, (task) => task.minutes);
 }
-

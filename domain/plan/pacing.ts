@@ -38,7 +38,8 @@ function createBatches(backlog: Task[]): Task[][] {
     const batch = batches.at(-1);
     const isSameBank = task.bankId !== undefined && batch?.[0]?.bankId === task.bankId;
     const isRemainder = backlog[index + QUESTION_BATCH_SIZE - 1]?.bankId !== task.bankId;
-    if (batch && isSameBank && (batch.length < QUESTION_BATCH_SIZE || isRemainder)) batch.push(task);
+    if (batch && isSameBank && (batch.length < QUESTION_BATCH_SIZE || isRemainder))
+      batch.push(task);
     else batches.push([task]);
   }
   return batches;

@@ -32,4 +32,3 @@ test('gives the days of the clock changes 23 and 25 hours', () => {
       .map((day) => (getDayStart(day + 1) - getDayStart(day)) / 3600000)`),
   ).toEqual([23, 25]);
 });
-

@@ -50,10 +50,7 @@ export function PlanDetails({ plan, today, testDays, onEdit }: PlanDetailsProps)
         </View>
       </Card>
       {Object.values(testDays).includes(today) && (
-        <Notice
-          icon="sun"
-          message="Good luck today. Remember to take your driving licence."
-        />
+        <Notice icon="sun" message="Good luck today. Remember to take your driving licence." />
       )}
       {plan.items.length > 0 && (
         <RowGroup>
@@ -89,8 +86,8 @@ export function PlanDetails({ plan, today, testDays, onEdit }: PlanDetailsProps)
         </>
       )}
       <AppText variant="secondary" color="textMuted" align="center">
-        Times are estimates. The plan is remade each day from what you&apos;ve done, and can&apos;t promise a
-        pass.
+        Times are estimates. The plan is remade each day from what you&apos;ve done, and can&apos;t
+        promise a pass.
       </AppText>
     </>
   );

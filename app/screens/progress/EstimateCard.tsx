@@ -41,8 +41,8 @@ function ScoreRange({ low, high, untriedTopicCount }: EstimateWithStatus<'ready'
       </View>
       <RangeChart low={low} high={high} passMark={passMark} tone={tone} />
       <AppText variant="secondary" color="textMuted">
-        Based on questions you met for the first time or after a week away, so repeats don&apos;t raise
-        it.
+        Based on questions you met for the first time or after a week away, so repeats don&apos;t
+        raise it.
         {untriedTopicCount > 0 &&
           ` The range is wider because of ${formatCount(untriedTopicCount, 'topic')} you haven't tried.`}{' '}
         It&apos;s a guide, not a promise of a pass.

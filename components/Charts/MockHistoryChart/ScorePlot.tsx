@@ -43,13 +43,35 @@ export function ScorePlot({ scores, passMark, maxScore, width }: ScorePlotProps)
           <Line key={x} x1={x} x2={x} y1={y} y2={AXIS_Y} stroke={colors.border} />
         ))}
         <Line x2={width} y1={passY} y2={passY} stroke={colors.successFill} strokeWidth={1.5} />
-        <Polyline points={points.map(({ x, y }) => `${x},${y}`).join(' ')} fill="none" stroke={colors.primary} strokeWidth={2.5} strokeLinejoin="round" />
+        <Polyline
+          points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={2.5}
+          strokeLinejoin="round"
+        />
         {points.map(({ x, y, isPass }) => (
-          <Circle key={x} cx={x} cy={y} r={5} fill={isPass ? colors.primary : colors.surface} stroke={colors.primary} strokeWidth={2.5} />
+          <Circle
+            key={x}
+            cx={x}
+            cy={y}
+            r={5}
+            fill={isPass ? colors.primary : colors.surface}
+            stroke={colors.primary}
+            strokeWidth={2.5}
+          />
         ))}
       </Svg>
       {points.map(({ score, x, isPass }) => (
-        <AppText key={x} variant="label" color={isPass ? 'success' : 'text'} align="center" maxScale={1.05} tabular style={[styles.score, { left: x - columnWidth / 2, width: columnWidth }]}>
+        <AppText
+          key={x}
+          variant="label"
+          color={isPass ? 'success' : 'text'}
+          align="center"
+          maxScale={1.05}
+          tabular
+          style={[styles.score, { left: x - columnWidth / 2, width: columnWidth }]}
+        >
           {score}
         </AppText>
       ))}

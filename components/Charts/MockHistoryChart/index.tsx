@@ -29,13 +29,17 @@ export function MockHistoryChart({ mocks, passMark, maxScore }: MockHistoryChart
       style={styles.chart}
     >
       <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        {width > 0 && <ScorePlot scores={scores} passMark={passMark} maxScore={maxScore} width={width} />}
+        {width > 0 && (
+          <ScorePlot scores={scores} passMark={passMark} maxScore={maxScore} width={width} />
+        )}
       </View>
       <View style={styles.footer}>
         <AppText variant="caption" color="textMuted">
           {[...new Set([dates[0], dates.at(-1)])].join(' to ')}
         </AppText>
-        <ChartLegend entries={[{ label: `Pass mark ${passMark}`, color: 'successFill', isLine: true }]} />
+        <ChartLegend
+          entries={[{ label: `Pass mark ${passMark}`, color: 'successFill', isLine: true }]}
+        />
       </View>
     </View>
   );
@@ -44,5 +48,10 @@ export function MockHistoryChart({ mocks, passMark, maxScore }: MockHistoryChart
 const styles = StyleSheet.create({
   chart: { gap: SPACING.sm },
   plot: { height: PLOT_HEIGHT },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
 });
