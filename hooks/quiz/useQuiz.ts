@@ -5,9 +5,9 @@ import { useServices } from '@/context/ServicesContext';
 import { useStorage } from '@/context/StorageContext';
 import type { Attempt } from '@/domain/attempts/attempt';
 import { loadQuiz } from '@/services/quiz/loadQuiz';
-import { createQuizController } from '@/services/quiz/quizController';
+import { createQuizController, type SaveErrorCause } from '@/services/quiz/quizController';
 
-import { showSaveError } from '../toasts';
+import { showSaveError, showToast } from '../toasts';
 
 /** Reads an attempt and its questions once. While it runs, its controller holds the state. */
 export function useQuizQuery(attemptId: string) {
@@ -26,8 +26,13 @@ export function useQuizController(initialAttempt: Attempt) {
   const { attempts } = useStorage();
   const { clock } = useServices();
   const [controller] = useState(() =>
-    createQuizController({ initialAttempt, attempts, clock, onSaveError: showSaveError }),
+    createQuizController({ initialAttempt, attempts, clock, onSaveError: reportSaveError }),
   );
   const attempt = useSyncExternalStore(controller.subscribe, controller.getAttempt);
   return { attempt, controller };
+}
+
+function reportSaveError(cause: SaveErrorCause): void {
+  if (cause === 'writeFailed') showSaveError();
+  else showToast('info', 'This has ended, because your progress was reset on another device.');
 }

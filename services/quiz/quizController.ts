@@ -9,11 +9,13 @@ import type { Clock } from '../clock';
 /** A longer gap between two actions means that the learner put the phone down. */
 const MAX_ACTIVE_GAP_MS = 10 * 60_000;
 
+export type SaveErrorCause = 'writeFailed' | 'attemptReset';
+
 interface QuizControllerOptions {
   initialAttempt: Attempt;
   attempts: AttemptRepository;
   clock: Clock;
-  onSaveError(): void;
+  onSaveError(cause: SaveErrorCause): void;
 }
 
 /**
@@ -40,9 +42,9 @@ export function createQuizController(options: QuizControllerOptions) {
   }
 
   async function handleSaveError(): Promise<void> {
-    onSaveError();
     const storedAttempt = await attempts.getAttempt(attempt.id).catch(() => savedAttempt);
     // The attempt is gone where another device has reset progress.
+    onSaveError(storedAttempt ? 'writeFailed' : 'attemptReset');
     publish(storedAttempt ?? abandonAttempt(savedAttempt, clock.getNow()));
   }
 
