@@ -1,0 +1,20 @@
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+import { deviceCheckoutBrowser } from './checkoutBrowser';
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+
+const CHECKOUT_URL = 'https://provider.example/checkout';
+
+test('returns the link from an ephemeral session', async () => {
+  openAuthSessionAsync.mockResolvedValue({ type: 'success', url: 'nearside://checkout?outcome=paid' });
+  expect(await deviceCheckoutBrowser.open(CHECKOUT_URL)).toBe('nearside://checkout?outcome=paid');
+  expect(openAuthSessionAsync).toHaveBeenCalledWith(CHECKOUT_URL, 'nearside://checkout', {
+    preferEphemeralSession: true,
+  });
+});
+
+test.each(['cancel', 'dismiss'])('a browser closed with %s gives no link', async (type) => {
+  openAuthSessionAsync.mockResolvedValue({ type });
+  expect(await deviceCheckoutBrowser.open(CHECKOUT_URL)).toBeNull();
+});

@@ -1,0 +1,20 @@
+import { createFakeKeyValueStore } from '@/dev/fakes/fakeKeyValueStore';
+
+import { createOrderStore } from './orderStore';
+
+const append = (paymentId) => (orders) => [...orders, { paymentId }];
+
+test('keeps both of two concurrent updates', async () => {
+  const store = createOrderStore(createFakeKeyValueStore());
+  await Promise.all([store.update(append('first')), store.update(append('second'))]);
+  expect(await store.getAll()).toEqual([{ paymentId: 'first' }, { paymentId: 'second' }]);
+});
+
+test('a failed read does not overwrite the stored orders', async () => {
+  const secureStore = createFakeKeyValueStore();
+  const store = createOrderStore(secureStore);
+  await store.update(append('first'));
+  jest.spyOn(secureStore, 'getItem').mockRejectedValueOnce(new Error('The keychain is locked'));
+  await expect(store.update(append('second'))).rejects.toThrow();
+  expect(await store.getAll()).toEqual([{ paymentId: 'first' }]);
+});
