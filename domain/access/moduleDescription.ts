@@ -21,7 +21,7 @@ export function describeModule(moduleId: ModuleId, content: ContentIndex): Modul
       contents: [
         `All ${theoryCount} questions in ${content.banks.length} topics`,
         `Unlimited ${THEORY_MOCK.questionCount}-question mock tests`,
-        `${clipCount} hazard clips with reviews, and a full mock`,
+        `${clipCount} hazard clips, reviews and a full mock`,
         'Works offline, with no adverts',
       ],
     };
