@@ -20,6 +20,15 @@ async function reopenSheet(app, moduleName = /^Module 1/) {
   await app.tap(moduleName);
 }
 
+// The browser's scroll anchoring shifts a sheet whose content grows. A phone has no such feature.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync('* { overflow-anchor: none; }');
+    document.adoptedStyleSheets = [styleSheet];
+  }),
+);
+
 test('the offer', async ({ app, page, capture }) => {
   await app.open();
   await app.tap(/^Module 1/);
@@ -66,12 +75,11 @@ test('a checkout', async ({ app, page, capture }) => {
   await app.tap(/^Module 2/);
   const secondPaymentId = await runCheckout(app, 'Leave pending');
   await app.relaunch('/restore-purchases');
+  await capture('restore-references');
   await app.tap('Find my purchases');
   await capture('restore-found');
-  await app.getText('Keep a copy').scrollIntoViewIfNeeded();
-  await capture('restore-references');
 
-  await page.goto('about:blank');
+  await page.goto(`${API_URL}/health`);
   await sendPaymentEvent(app, secondPaymentId, 'payment.paid');
   await app.open();
   await expect(app.getText('Module 2 is unlocked')).toBeVisible();

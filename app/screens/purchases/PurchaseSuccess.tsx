@@ -37,7 +37,7 @@ export function PurchaseSuccess(props: PurchaseSuccessProps) {
         message={
           isReferenceNeeded
             ? `Save your payment reference${isSignedIn ? '' : ' or sign in'}, so you keep your purchase if you change phone.`
-            : `${summary}. It all works offline.`
+            : summary
         }
       />
       {isReferenceNeeded && (

@@ -29,8 +29,8 @@ export function ReferenceForm({ isSignedIn }: { isSignedIn: boolean }) {
             label="Payment reference"
             hint={
               isSignedIn
-                ? 'Type or paste it. The purchase is added to your account.'
-                : 'Type or paste the reference you saved after paying.'
+                ? 'This also adds the purchase to your account.'
+                : 'You were shown it after paying.'
             }
             placeholder="XXXX-XXXX-XXXX-XXXX"
             autoCapitalize="characters"

@@ -30,9 +30,25 @@ export function RestorePurchasesScreen({ navigation }: ScreenProps<'RestorePurch
     <Screen>
       <ScreenHeader title="Restore purchases" />
       <FormBody>
+        {orders.length > 0 && (
+          <>
+            <SectionHeader title="References on this device" />
+            {orders.map((order) => (
+              <OrderReference
+                key={order.paymentId}
+                order={order}
+                label={`Module ${order.module} · ${order.status === 'paid' ? 'Paid' : 'Payment not confirmed'}`}
+              />
+            ))}
+            <AppText variant="secondary" color="textMuted">
+              Keep a copy somewhere safe, and keep it private. Each works on up to five devices.
+            </AppText>
+          </>
+        )}
+
         <Card style={styles.card}>
           <AppText role="heading" aria-level={2} variant="question">
-            Already paid?
+            {orders.length > 0 ? 'Missing a module?' : 'Already paid?'}
           </AppText>
           <AppText color="textMuted">
             {isSignedIn
@@ -54,22 +70,6 @@ export function RestorePurchasesScreen({ navigation }: ScreenProps<'RestorePurch
         <Card style={styles.card}>
           <ReferenceForm isSignedIn={isSignedIn} />
         </Card>
-
-        {orders.length > 0 && (
-          <>
-            <SectionHeader title="References on this device" />
-            {orders.map((order) => (
-              <OrderReference
-                key={order.paymentId}
-                order={order}
-                label={`Module ${order.module} · ${order.status === 'paid' ? 'Paid' : 'Payment not confirmed'}`}
-              />
-            ))}
-            <AppText variant="secondary" color="textMuted">
-              Keep a copy somewhere safe, and keep it private. Each works on up to five devices.
-            </AppText>
-          </>
-        )}
       </FormBody>
     </Screen>
   );
