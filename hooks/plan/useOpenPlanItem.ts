@@ -11,7 +11,6 @@ export function useOpenPlanItem(): (item: PlanItem) => void {
   const navigation = useNavigation();
   const playClip = usePlayClip();
   const startQuiz = useStartQuiz();
-  const playClip = usePlayClip();
 
   return function openPlanItem({ kind, remainingTasks }) {
     const refIds = remainingTasks.map((task) => task.refId);
