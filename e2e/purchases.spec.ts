@@ -20,7 +20,8 @@ const BANK_COUNT = 14;
 const getBanks = (app) => app.getButton(/\d+ (questions|of \d+ seen)/);
 const getClips = (app) => app.getButton(/^Clip \d+/);
 const getLockedItems = (app) => app.getButton(/Locked/);
-const getUnlockedModule = (app, moduleId) => app.getButton(new RegExp(`^Module ${moduleId}.*Unlocked`));
+const getUnlockedModule = (app, moduleId) =>
+  app.getButton(new RegExp(`^Module ${moduleId}.*Unlocked`));
 
 async function expectAllBanksAndClipsOpen(app) {
   await app.openTab('Theory');

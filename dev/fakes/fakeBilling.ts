@@ -11,6 +11,8 @@ export interface FakeBilling extends Billing {
 }
 
 const PRICES = { 1: '£7.99', 2: '£5.99' };
+/** Stands in for the 2 minutes of polling. */
+const PENDING_WAIT_MS = 3_000;
 
 /** Resolves every purchase with the selected outcome, and charges nothing. */
 export function createFakeBilling({
@@ -46,10 +48,14 @@ export function createFakeBilling({
       if (outcome === 'offline' || outcome === 'unavailable') return { status: outcome };
       return { status: 'priced', formattedPrice: PRICES[module] };
     },
-    async buy(module) {
+    async buy(module, options) {
       if (outcome === 'paid') return { status: 'paid', entitlement: addEntitlement(module) };
-      if (outcome === 'pending') pendingModules.add(module);
-      return { status: outcome };
+      if (outcome !== 'pending') return { status: outcome };
+
+      pendingModules.add(module);
+      options?.onWaiting?.(true);
+      await new Promise((resolve) => setTimeout(resolve, PENDING_WAIT_MS));
+      return { status: 'pending' };
     },
     async restore(reference) {
       return reference === undefined ? recheck() : { status: 'unknownReference' };

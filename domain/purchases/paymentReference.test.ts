@@ -15,5 +15,7 @@ test('asks for a reference when the input is blank', () => {
 });
 
 test('says how many characters a short reference has', () => {
-  expect(getReferenceError('7K2M-9QXD')).toBe('A reference has 16 letters and numbers. This has 8.');
+  expect(getReferenceError('7K2M-9QXD')).toBe(
+    'A reference has 16 letters and numbers. This has 8.',
+  );
 });

@@ -1,4 +1,5 @@
-import { expect, test } from './fixtures';
+import { expect, test as base } from './fixtures';
+import { createAccount, submitCredentials } from '../support/account';
 import {
   disconnectApi,
   interceptApi,
@@ -20,14 +21,18 @@ async function reopenSheet(app, moduleName = /^Module 1/) {
   await app.tap(moduleName);
 }
 
-// The browser's scroll anchoring shifts a sheet whose content grows. A phone has no such feature.
-test.beforeEach(({ page }) =>
-  page.addInitScript(() => {
-    const styleSheet = new CSSStyleSheet();
-    styleSheet.replaceSync('* { overflow-anchor: none; }');
-    document.adoptedStyleSheets = [styleSheet];
-  }),
-);
+const test = base.extend({
+  // Playwright scrolls even a clipped container to reach a button in a sheet that is sliding in.
+  capture: ({ page, capture }, provide) =>
+    provide(async (name) => {
+      await page.evaluate(() => {
+        for (const element of document.querySelectorAll('[role="dialog"] *')) {
+          if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+        }
+      });
+      await capture(name);
+    }),
+});
 
 test('the offer', async ({ app, page, capture }) => {
   await app.open();
@@ -95,12 +100,16 @@ test('outcomes of the in-memory billing', async ({ app, capture }) => {
     await app.tap('Close');
     await app.tap(outcome === 'paid' ? /^Module 2/ : /^Module 1/);
     await app.tap(/^Buy for/);
+    if (outcome === 'pending') {
+      await capture('purchase-confirming');
+      await expect(app.getText("We'll unlock as soon as")).toBeVisible();
+    }
     await capture(`purchase-in-memory-${outcome}`);
     await app.tap('Close');
   }
 });
 
-test('Restore purchases', async ({ app, page, capture }) => {
+test('Restore purchases', async ({ app, page, request, capture }) => {
   await app.open('/restore-purchases');
   await capture('restore-first-use');
 
@@ -116,4 +125,9 @@ test('Restore purchases', async ({ app, page, capture }) => {
   await page.getByLabel('Payment reference').fill('7K2M-9QXD-4TBW-H3RF');
   await app.tap('Use this reference');
   await capture('restore-offline-and-unknown');
+
+  await app.tap('Sign in');
+  await submitCredentials(app, await createAccount(request));
+  await expect(app.getText(/purchases made with learner/)).toBeVisible();
+  await capture('restore-signed-in');
 });

@@ -7,7 +7,10 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 const CHECKOUT_URL = 'https://provider.example/checkout';
 
 test('returns the link from an ephemeral session', async () => {
-  openAuthSessionAsync.mockResolvedValue({ type: 'success', url: 'nearside://checkout?outcome=paid' });
+  openAuthSessionAsync.mockResolvedValue({
+    type: 'success',
+    url: 'nearside://checkout?outcome=paid',
+  });
   expect(await deviceCheckoutBrowser.open(CHECKOUT_URL)).toBe('nearside://checkout?outcome=paid');
   expect(openAuthSessionAsync).toHaveBeenCalledWith(CHECKOUT_URL, 'nearside://checkout', {
     preferEphemeralSession: true,

@@ -1,5 +1,5 @@
-import { ApiError } from '../api/apiError';
 import { createPurchaseApi } from './purchaseApi';
+import { ApiError } from '../api/apiError';
 
 const getDeviceId = async () => 'device-1';
 

@@ -28,8 +28,11 @@ export function PurchaseSheet({ moduleId, onContinue, onNavigate, onClose }: Pur
   const orders = useOrders().filter((order) => order.module === moduleId);
   const { status, isOpening, openCheckout } = useCheckout(moduleId);
 
+  const isUnlocked = isOwned || status === 'paid';
+  const stage = isPaymentStage(status) ? status : null;
+
   function renderContent() {
-    if (isOwned || status === 'paid') {
+    if (isUnlocked) {
       return (
         <PurchaseSuccess
           moduleId={moduleId}
@@ -40,10 +43,10 @@ export function PurchaseSheet({ moduleId, onContinue, onNavigate, onClose }: Pur
         />
       );
     }
-    if (isPaymentStage(status)) {
+    if (stage) {
       return (
         <PaymentProgress
-          stage={status}
+          stage={stage}
           isOpening={isOpening}
           onReopenCheckout={openCheckout}
           onClose={onClose}
@@ -63,7 +66,12 @@ export function PurchaseSheet({ moduleId, onContinue, onNavigate, onClose }: Pur
   }
 
   return (
-    <Sheet title={`Unlock ${name}`} header={<Badge label={name} />} onClose={onClose}>
+    <Sheet
+      title={`Unlock ${name}`}
+      header={<Badge label={name} />}
+      pageKey={isUnlocked ? 'unlocked' : (stage ?? 'offer')}
+      onClose={onClose}
+    >
       {renderContent()}
     </Sheet>
   );

@@ -31,6 +31,7 @@ export function TextButton(props: TextButtonProps) {
       <AppText
         variant={size === 'large' ? 'bodyStrong' : 'secondaryStrong'}
         color={color}
+        align={isCentered ? 'center' : undefined}
         maxScale={maxScale}
         style={styles.label}
       >

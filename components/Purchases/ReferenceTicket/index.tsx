@@ -28,7 +28,7 @@ export function ReferenceTicket(props: ReferenceTicketProps) {
         <AppText variant="label" color="textMuted" align="center">
           {label}
         </AppText>
-        <AppText variant="question" align="center" tabular selectable>
+        <AppText variant="heading" align="center" maxScale={1.7} selectable>
           {reference}
         </AppText>
         {errorMessage !== null && (

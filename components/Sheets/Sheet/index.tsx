@@ -2,8 +2,9 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,17 +27,24 @@ export interface SheetProps {
   onClose(): void;
   /** Stays in view below the content. A sheet with a footer has a fixed height. */
   footer?: ReactNode;
+  /** Identifies the content, in a sheet that has several pages. A change scrolls to the top. */
+  pageKey?: string;
   children: ReactNode;
 }
 
 /** A bottom sheet, open while it is rendered. `Modal` gives it Android's Back and traps focus. */
-export function Sheet({ title, header, onClose, footer, children }: SheetProps) {
+export function Sheet({ title, header, onClose, footer, pageKey, children }: SheetProps) {
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
   const slideAway = () => sheetRef.current?.close();
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [pageKey]);
 
   return (
     <Modal
@@ -65,7 +73,10 @@ export function Sheet({ title, header, onClose, footer, children }: SheetProps) 
           style={[styles.sheet, { marginHorizontal: Math.max(0, (width - COLUMN_MAX_WIDTH) / 2) }]}
           onClose={onClose}
         >
-          <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+          <BottomSheetScrollView
+            ref={scrollViewRef}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
             <View>
               <View style={styles.handle} />
               <View style={styles.header}>
