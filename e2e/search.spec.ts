@@ -26,7 +26,7 @@ test('opens a question unanswered, and leaves a running attempt as it was', asyn
   await app.tap('Back');
   await expect(app.getButton(/^Carrying passengers/)).toContainText('100%');
   await app.tap(/^Carrying passengers/);
-  await expect(app.getText(/^Question 2 of/)).toBeVisible();
+  await expect(app.getText(/^2 of \d+$/)).toBeVisible();
 });
 
 test('hides a locked question, from search and from a link, until it is unlocked', async ({

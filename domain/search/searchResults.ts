@@ -34,7 +34,12 @@ export function rankSearchResults(results: SearchResult[], terms: string[]): Sea
     .map((result) => {
       const isTitleMatch = containsAllTerms(result.title, terms);
       const isSubject = isTitleMatch || result.mentionCount >= SUBJECT_MENTION_COUNT;
-      return { result, isTitleMatch, isSubject, kindIndex: KINDS_BY_FILTER.all.indexOf(result.kind) };
+      return {
+        result,
+        isTitleMatch,
+        isSubject,
+        kindIndex: KINDS_BY_FILTER.all.indexOf(result.kind),
+      };
     })
     .sort(
       (first, second) =>

@@ -41,7 +41,7 @@ export function ArticleSources({ article, onOpenLink }: ArticleSourcesProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.xs, paddingVertical: SPACING.sm },
+  card: { gap: 0, paddingVertical: SPACING.sm },
   printedSource: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

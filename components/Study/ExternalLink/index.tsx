@@ -27,6 +27,12 @@ export function ExternalLink({ label, onPress }: ExternalLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   label: { flexShrink: 1 },
 });
