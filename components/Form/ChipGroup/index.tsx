@@ -49,7 +49,12 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
 
   if (!isScrollable) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
       {chips}
     </ScrollView>
   );
