@@ -49,7 +49,7 @@ test('hazard mocks', async ({ app, page, capture }) => {
   await app.open('/hazard');
   await app.unlockModules();
   await app.runDeveloperAction('Load hazard attempts');
-  await capture('hazard-progress');
+  await capture('hazard-scores');
   await app.tap(/^Past mocks/);
   await capture('hazard-past-mocks');
   await app
@@ -61,6 +61,11 @@ test('hazard mocks', async ({ app, page, capture }) => {
   await capture('hazard-mock-clips');
   await app.tap(/Two hazards/);
   await capture('hazard-mock-review');
+
+  await app.open('/progress');
+  await app.choose(/^Hazard/);
+  await app.getButton(/^Country lane, first score/).scrollIntoViewIfNeeded();
+  await capture('hazard-clip-scores');
 
   await app.open('/hazard/mock');
   await capture('hazard-mock-start');

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,7 +13,7 @@ import { Card } from '@/components/Layout/Card';
 import { ScreenBody } from '@/components/Layout/ScreenBody';
 import { getBundledAsset } from '@/components/Pictures/bundledAsset';
 import { COLUMN_MAX_WIDTH, RADIUS, SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/context/ThemeContext';
+import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import type { ClipResult } from '@/domain/attempts/attempt';
 import type { Hazard, HazardClip } from '@/domain/content/hazardClip';
 import { formatSeconds, getCoaching } from '@/domain/hazard/coaching';
@@ -22,6 +22,9 @@ import { useReviewPlayback } from '@/hooks/hazard/useReviewPlayback';
 
 /** A jump starts this long before the window, to show the hazard before it develops. */
 const LEAD_IN_MS = 2_000;
+/** The header, footer, timeline and score. With less height, the score goes above the video. */
+const NON_VIDEO_HEIGHT = 480;
+const NO_BREAK_SPACE = '\u00A0';
 
 export interface ClipReviewProps {
   clip: HazardClip;
@@ -33,7 +36,12 @@ export function ClipReview({ clip, result }: ClipReviewProps) {
   const { hazards, durationMs } = clip;
   const { clickTimesMs, maxScore } = result;
   const styles = useStyles();
-  const isFullWidth = useWindowDimensions().width <= COLUMN_MAX_WIDTH;
+  const { textScale } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const isFullWidth = width <= COLUMN_MAX_WIDTH;
+  const videoHeight = Math.min(width, COLUMN_MAX_WIDTH) / CLIP_ASPECT_RATIO;
+  const isScoreFirst = height - videoHeight < NON_VIDEO_HEIGHT * textScale;
+  const [videoOffset, setVideoOffset] = useState(0);
   const scrollRef = useRef<ScrollView>(null);
   const playback = useReviewPlayback({
     videoSource: getBundledAsset(clip.videoAsset),
@@ -45,13 +53,26 @@ export function ClipReview({ clip, result }: ClipReviewProps) {
   const hasClipChanged = scoring.score !== score;
 
   function jumpToHazard({ windowStartMs }: Hazard) {
-    scrollRef.current?.scrollTo({ y: 0 });
+    scrollRef.current?.scrollTo({ y: videoOffset });
     playback.playFrom(windowStartMs - LEAD_IN_MS);
   }
 
+  const scoreCard = (
+    <ClipScoreCard
+      score={score}
+      maxScore={maxScore}
+      coaching={getCoaching(hazards, clickTimesMs)}
+      isPatternDetected={scoring.isPatternDetected}
+    />
+  );
+
   return (
     <ScreenBody ref={scrollRef} contentContainerStyle={styles.body}>
-      <View style={[styles.video, isFullWidth ? styles.fullWidthVideo : styles.roundedVideo]}>
+      {isScoreFirst && scoreCard}
+      <View
+        onLayout={({ nativeEvent }) => setVideoOffset(nativeEvent.layout.y)}
+        style={[styles.video, isFullWidth ? styles.fullWidthVideo : styles.roundedVideo]}
+      >
         <ClipVideo player={playback.player} />
         {hazards.map((hazard) => (
           <HazardRing key={hazard.windowStartMs} hazard={hazard} timeMs={playback.timeMs} />
@@ -88,12 +109,7 @@ export function ClipReview({ clip, result }: ClipReviewProps) {
           {describeClicks(clickTimesMs)}
         </AppText>
       </Card>
-      <ClipScoreCard
-        score={score}
-        maxScore={maxScore}
-        coaching={getCoaching(hazards, clickTimesMs)}
-        isPatternDetected={scoring.isPatternDetected}
-      />
+      {!isScoreFirst && scoreCard}
       {hasClipChanged && (
         <Notice message="This clip has been updated since you watched it. You keep the score you earned." />
       )}
@@ -120,7 +136,8 @@ function describeWindows(hazards: Hazard[]): string {
 function describeClicks(clickTimesMs: number[]): string {
   if (clickTimesMs.length === 0) return 'No taps';
   if (clickTimesMs.length > MAX_CLICK_COUNT) return `${clickTimesMs.length} taps`;
-  return `You tapped at ${clickTimesMs.map(formatSeconds).join(', ')}`;
+  const times = clickTimesMs.map((timeMs) => formatSeconds(timeMs).replace(' ', NO_BREAK_SPACE));
+  return `You tapped at ${times.join(', ')}`;
 }
 
 const useStyles = createThemedStyles((colors) => ({

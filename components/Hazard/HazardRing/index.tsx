@@ -12,7 +12,7 @@ import type { Hazard } from '@/domain/content/hazardClip';
 import { CLIP_ASPECT_RATIO } from '../ClipVideo';
 
 /** A fraction of the frame's height. It keeps a distant hazard visible inside the stroke. */
-const MIN_RADIUS = 0.075;
+const MIN_RADIUS = 0.09;
 
 export interface HazardRingProps {
   hazard: Hazard;
