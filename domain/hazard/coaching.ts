@@ -29,9 +29,9 @@ export interface Coaching {
   message: string;
 }
 
-/** Formats as "11.2 s". */
+/** Formats as "11.2 s". Rounds down, so that an early click never reads as inside the window. */
 export function formatSeconds(timeMs: number): string {
-  return `${(timeMs / 1000).toFixed(1)} s`;
+  return `${(Math.floor(timeMs / 100) / 10).toFixed(1)} s`;
 }
 
 /** Explains a clip's score: one entry for each window, or one for a clicking pattern. */
@@ -75,7 +75,7 @@ function getMissCoaching(window: ScoringWindow, clickTimesMs: number[]): Coachin
     };
   }
   return {
-    headline: 'Hazard missed',
+    headline: 'Not spotted',
     message:
       clickTimesMs.length === 0
         ? "You didn't tap during this clip. Play it back and look for the clue."

@@ -208,7 +208,5 @@ test('a mock plays each clip in turn, then shows its result', async () => {
     clip?.hazards.forEach(({ windowStartMs }) => clickAt(windowStartMs));
     await playToEnd();
   }
-  expect(
-    await screen.findByLabelText(new RegExp(`^${mock?.maxScore}/${mock?.maxScore} `)),
-  ).toBeTruthy();
+  expect(await screen.findByLabelText('100/100 Pass')).toBeTruthy();
 });
