@@ -126,3 +126,12 @@ test('a request that hangs shows the offline message, and keeps what was typed',
   await expect(app.getText("You're offline — try again when connected")).toBeVisible();
   await expect(getField(app, 'Password')).toHaveValue(credentials.password);
 });
+
+test('the focused field stays in view when the keyboard takes half the screen', async ({ app }) => {
+  await app.open('/account/sign-up');
+  await getField(app, 'Password').focus();
+  await app.page.setViewportSize({ width: 320, height: 320 });
+  await expect(getField(app, 'Password')).toBeInViewport({ ratio: 1 });
+  await expect(app.getText('No more than 72 characters')).toBeInViewport();
+  await expect(app.getButton('Create account')).toBeInViewport({ ratio: 1 });
+});

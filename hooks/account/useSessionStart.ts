@@ -21,7 +21,7 @@ export function useSessionStart(onFinish: () => void) {
 
   async function startSession(session: ServerSession, mergesDeviceData: boolean) {
     await sessionService.startSession(session, { mergesDeviceData });
-    showToast('success', `Signed in as ${session.account.email}`);
+    showToast('success', "You've signed in");
     if (isMountedRef.current) onFinish();
   }
 

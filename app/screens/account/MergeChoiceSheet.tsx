@@ -1,5 +1,6 @@
 import { AppText } from '@/components/AppText';
 import { ActionButton } from '@/components/Buttons/ActionButton';
+import { Notice } from '@/components/Feedback/Notice';
 import { Sheet } from '@/components/Sheets/Sheet';
 import type { SessionStart } from '@/hooks/account/useSessionStart';
 
@@ -11,15 +12,17 @@ export function MergeChoiceSheet({ flow }: { flow: SessionStart }) {
         This device has progress or purchases from another account, or from while you were signed
         out. You&apos;re signing in as {flow.unconfirmedEmail}.
       </AppText>
+      <Notice
+        tone="warning"
+        icon="alert-circle"
+        message="Progress that you don't add is removed from this device."
+      />
       <ActionButton label="Add it to this account" onPress={() => flow.chooseMerge(true)} />
       <ActionButton
         label="Use this account's progress only"
         variant="secondary"
         onPress={() => flow.chooseMerge(false)}
       />
-      <AppText variant="secondary" color="textMuted" align="center">
-        Progress that you don&apos;t add is removed from this device.
-      </AppText>
     </Sheet>
   );
 }

@@ -28,7 +28,7 @@ export function SignedInAccount({ account }: { account: Account }) {
   return (
     <ScreenBody>
       <RowGroup>
-        <ListRow icon="user" title={account.email} subtitle="Signed in on this device" />
+        <ListRow icon="user" title="Signed in" subtitle={account.email} />
       </RowGroup>
       {status && <SyncCard status={status} />}
       <RowGroup>
