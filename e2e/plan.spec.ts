@@ -1,5 +1,5 @@
-import { chooseTestDate, relaunchOnDay, setDay } from './support/calendar';
 import { expect, test } from './support/fixtures';
+import { chooseTestDate, finishPractice, relaunchOnDay, setDay } from './support/revisionDriver';
 
 test.beforeEach(({ app }) => setDay(app, 0));
 
@@ -35,6 +35,7 @@ test('an item opens with one tap and ticks itself off, and the others stay', asy
   await app.open();
   await app.tap('Try free questions');
   await app.answerQuestion({ isCorrect: false });
+  await finishPractice(app);
   await relaunchOnDay(app, 1, '/plan/dates');
   await chooseTestDate(app, 'Theory test', 'Friday 29 January 2027');
   await app.tap("See today's plan");

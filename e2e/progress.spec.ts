@@ -1,9 +1,11 @@
 import { expect, test } from './support/fixtures';
+import { finishPractice } from './support/revisionDriver';
 
 test('a trial learner sees the free topic, and no estimate', async ({ app }) => {
   await app.open();
   await app.tap('Try free questions');
   await app.answerQuestions({ count: 4, correctCount: 3 });
+  await finishPractice(app);
   await app.relaunch('/more');
   await app.tap('Progress');
 

@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { chooseTestDate, relaunchOnDay, setDay } from '../support/calendar';
+import { chooseTestDate, finishPractice, relaunchOnDay, setDay } from '../support/revisionDriver';
 
 const scrollTo = (app, text) =>
   app
@@ -54,6 +54,8 @@ test('the daily plan', async ({ app, capture }) => {
   await capture('plan-mocks');
   await app.tap('Change dates and time');
   await capture('plan-dates');
+  await scrollTo(app, 'Time each day');
+  await capture('plan-minutes');
   await relaunchOnDay(app, 18, '/plan');
   await capture('plan-test-day');
 });
@@ -62,6 +64,7 @@ test('a finished day', async ({ app, capture }) => {
   await app.open();
   await app.tap('Try free questions');
   await app.answerQuestion({ isCorrect: false });
+  await finishPractice(app);
   await relaunchOnDay(app, 1, '/plan/dates');
   await chooseTestDate(app, 'Theory test', 'Tuesday 12 January 2027');
   await app.tap("See today's plan");

@@ -37,7 +37,9 @@ function ScoreRange({ low, high, untriedTopicCount }: EstimateWithStatus<'ready'
         <AppText variant="title" tabular>
           {low} to {high}
         </AppText>
-        <Badge label={label} tone={tone} />
+        <View style={styles.badge}>
+          <Badge label={label} tone={tone} />
+        </View>
       </View>
       <RangeChart low={low} high={high} passMark={passMark} tone={tone} />
       <AppText variant="secondary" color="textMuted">
@@ -52,8 +54,7 @@ function ScoreRange({ low, high, untriedTopicCount }: EstimateWithStatus<'ready'
 }
 
 function compareWithPassMark(low: number, high: number) {
-  if (low >= THEORY_MOCK.passMark)
-    return { label: 'At or above the pass mark', tone: 'success' } as const;
+  if (low >= THEORY_MOCK.passMark) return { label: 'In the pass range', tone: 'success' } as const;
   if (high < THEORY_MOCK.passMark)
     return { label: 'Below the pass mark', tone: 'warning' } as const;
   return { label: 'Around the pass mark', tone: 'primary' } as const;
@@ -89,6 +90,7 @@ function MissingData({ answeredCount, triedTopicCount }: EstimateWithStatus<'ins
 }
 
 const styles = StyleSheet.create({
+  badge: { maxWidth: '100%' },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

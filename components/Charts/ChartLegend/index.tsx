@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
+    maxWidth: '100%',
     columnGap: SPACING.lg,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },

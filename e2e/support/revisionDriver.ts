@@ -18,3 +18,9 @@ export async function chooseTestDate(app, testTitle, dateLabel) {
   await app.tap(new RegExp(`^${testTitle}`));
   await app.choose(dateLabel);
 }
+
+/** Finishes the open practice. Its result shows only once every answer has been stored. */
+export async function finishPractice(app) {
+  await app.tap('Finish');
+  await app.getButton('Review all').waitFor();
+}
