@@ -1,5 +1,3 @@
-import { getPracticeClips } from '@/domain/hazard/clipList';
-
 import { createAccount, getField, signIn, submitCredentials } from './support/account';
 import {
   disconnectApi,
@@ -16,6 +14,7 @@ import { API_URL } from './support/ports';
 
 const OFFLINE_MESSAGE = "You're offline — try again when connected";
 const BANK_COUNT = 14;
+const CLIP_COUNT = 20;
 
 const getBanks = (app) => app.getButton(/\d+ (questions|of \d+ seen)/);
 const getClips = (app) => app.getButton(/^Clip \d+/);
@@ -28,8 +27,7 @@ async function expectAllBanksAndClipsOpen(app) {
   await expect(getBanks(app)).toHaveCount(BANK_COUNT);
   await expect(getLockedItems(app)).toHaveCount(0);
   await app.openTab('Hazard');
-  const { clips } = await content.getCatalogue();
-  await expect(getClips(app)).toHaveCount(getPracticeClips(clips).length);
+  await expect(getClips(app)).toHaveCount(CLIP_COUNT);
   await expect(getLockedItems(app)).toHaveCount(0);
 }
 

@@ -22,7 +22,7 @@ import { getRestoreNotice } from './restoreNotices';
 
 export function RestorePurchasesScreen({ navigation }: ScreenProps<'RestorePurchases'>) {
   const session = useSession();
-  const { outcome, isRestoring, restore } = useRestore();
+  const { outcome, isRestoring, restore, clearOutcome } = useRestore();
   const orders = useOrders().filter((order) => order.status === 'paid' || isAwaitingPayment(order));
   const isSignedIn = session.status === 'signedIn';
 
@@ -62,7 +62,10 @@ export function RestorePurchasesScreen({ navigation }: ScreenProps<'RestorePurch
               label="Sign in"
               size="large"
               isCentered
-              onPress={() => navigation.navigate('SignIn')}
+              onPress={() => {
+                clearOutcome();
+                navigation.navigate('SignIn');
+              }}
             />
           )}
         </Card>
