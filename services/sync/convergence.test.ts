@@ -37,6 +37,9 @@ async function checkConvergence(server: TestServer, skewsMs: number[], steps: St
     devices.push(device);
   }
 
+  const observer = await createSyncDevice(server);
+  await observer.signIn(credentials);
+
   const givenKeys = new Set<string>();
   /** A signed-out reset may lose these, where they had not been uploaded. */
   const locallyResetKeys = new Set<string>();
@@ -58,6 +61,16 @@ async function checkConvergence(server: TestServer, skewsMs: number[], steps: St
     }
     await device.getApp().sync.resetProgress();
     (await device.listRows()).attempts.forEach(({ id }) => tombstonedIds.add(id));
+  }
+
+  /** A device with nothing waiting has told the learner that its progress is backed up. */
+  async function checkBackup(device: SyncDevice) {
+    if (!isSignedIn(device) || (await device.getApp().sync.getSummary()).pendingCount > 0) return;
+    await observer.syncNow();
+    const expectedKeys = (await device.listAnswerKeys()).filter(
+      (key) => !tombstonedIds.has(getAttemptId(key)),
+    );
+    expect(await observer.listAnswerKeys()).toEqual(expect.arrayContaining(expectedKeys));
   }
 
   for (const step of steps) {
@@ -85,6 +98,7 @@ async function checkConvergence(server: TestServer, skewsMs: number[], steps: St
     device.network.handleNext(step.requestKind, faults[step.fault]);
     await actions[step.action]();
     device.network.handleAll(deliverRequest);
+    if (step.action === 'sync') await checkBackup(device);
   }
 
   const freshDevice = await createSyncDevice(server);
