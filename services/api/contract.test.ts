@@ -2,19 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import { createFakeKeyValueStore } from '@/dev/fakes/fakeKeyValueStore';
 import { createFakeServer } from '@/dev/fakes/fakeServer';
+import { loadSampleProgress } from '@/dev/sampleProgress';
 import { buildAttempt } from '@/dev/testing/builders';
 import {
   startTestServer,
   type RunningTestServer,
   type TestServer,
 } from '@/dev/testing/startTestServer';
-import { buildCredentials } from '@/dev/testing/syncDevice';
+import { buildCredentials, createAccount, createSyncDevice } from '@/dev/testing/syncDevice';
 import { validateEmail, validateNewPassword } from '@/domain/account/credentials';
 import type { Attempt } from '@/domain/attempts/attempt';
 import type { Mark } from '@/domain/marks/mark';
 import type { SyncRows } from '@/domain/sync/versions';
 
 import { createTokenStore } from '../account/tokenStore';
+import { savePracticeClip, startHazardMock } from '../hazard/saveHazardAttempt';
 
 let realServer: RunningTestServer;
 beforeAll(async () => {
@@ -192,4 +194,23 @@ describe("the forms' rules agree with the real server", () => {
     const password = '🚌'.repeat(length);
     expect(validateNewPassword(password) === undefined).toBe(await isAccepted({ password }));
   });
+});
+
+test('the real server stores the quizzes, clips and marks that the app writes', async () => {
+  const credentials = await createAccount(realServer);
+  const source = await createSyncDevice(realServer);
+  const target = await createSyncDevice(realServer);
+  const { storage } = source.getApp();
+  const clip = await storage.contentRepository.getClip(storage.content.clips[0]?.id ?? '');
+  if (!clip) throw new Error('The built content has no clip');
+
+  await loadSampleProgress(storage, source.services, 500);
+  await savePracticeClip({ clip, clickTimesMs: [1200.4, 11_200.75] }, storage, source.services);
+  await startHazardMock(storage, source.services);
+  await source.setTick('medical');
+  for (const device of [source, target]) {
+    await device.signIn(credentials);
+    await device.syncNow();
+  }
+  expect(await target.listRows()).toEqual(await source.listRows());
 });
