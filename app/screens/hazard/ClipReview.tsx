@@ -67,7 +67,7 @@ export function ClipReview({ clip, result }: ClipReviewProps) {
   );
 
   return (
-    <ScreenBody ref={scrollRef} contentContainerStyle={styles.body}>
+    <ScreenBody ref={scrollRef} contentContainerStyle={!isScoreFirst && styles.body}>
       {isScoreFirst && scoreCard}
       <View
         onLayout={({ nativeEvent }) => setVideoOffset(nativeEvent.layout.y)}

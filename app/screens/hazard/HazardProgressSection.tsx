@@ -27,12 +27,12 @@ export function HazardProgressSection() {
 
   return (
     <>
-      <SectionHeader title="Hazard perception" />
+      <SectionHeader title="Clip scores" />
       {averages && (
         <Card>
           <FigureRow
             figures={[
-              { value: `${watched.length} of ${query.data.length}`, label: 'Clips watched' },
+              { value: `${watched.length} of ${query.data.length}`, label: 'Watched' },
               { value: averages.first.toFixed(1), label: 'Average first' },
               { value: averages.best.toFixed(1), label: 'Average best' },
             ]}
