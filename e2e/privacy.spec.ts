@@ -1,3 +1,5 @@
+import { WRITE_DELAY_MS } from '@/services/sync/syncScheduler';
+
 import { expect, test } from './support/fixtures';
 import { PREVIEW_URL } from './support/ports';
 
@@ -18,6 +20,7 @@ test('with no account or purchase, the app requests only its own bundled files',
     if (/^(https?|wss?):/.test(url) && !url.startsWith(PREVIEW_URL)) outsideUrls.push(url);
   });
 
+  await app.page.clock.install();
   await app.open();
   await app.tap('Try free questions');
   await app.answerQuestions({ count: 2, correctCount: 1 });
@@ -27,8 +30,9 @@ test('with no account or purchase, the app requests only its own bundled files',
   await app.submitMock({ hasUnanswered: true });
   await context.setOffline(true);
   await context.setOffline(false);
-  // A signed-in app would sync within this time of its last write.
-  await app.page.waitForTimeout(6000);
+  // A signed-in app would sync by now.
+  await app.page.clock.fastForward(2 * WRITE_DELAY_MS);
+  await app.waitForWrites();
   for (const path of SCREEN_PATHS) await app.open(path);
   expect(outsideUrls).toEqual([]);
 
