@@ -15,16 +15,21 @@ export function useReadMark(topicId: string) {
     if (nextIsRead !== isRead) setMark(topicId, nextIsRead);
   }
 
+  function handleEndReached() {
+    if (!isDecidedRef.current) setIsRead(true);
+  }
+
   return {
     isRead,
     setIsRead,
+    handleEndReached,
     /** For the scroll view's direct child that follows the text. */
     handleEndLayout(event: LayoutChangeEvent) {
       endOffsetRef.current = event.nativeEvent.layout.y;
     },
     handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
       const bottomOffset = nativeEvent.contentOffset.y + nativeEvent.layoutMeasurement.height;
-      if (!isDecidedRef.current && bottomOffset >= endOffsetRef.current) setIsRead(true);
+      if (bottomOffset >= endOffsetRef.current) handleEndReached();
     },
   };
 }

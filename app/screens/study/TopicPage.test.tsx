@@ -45,8 +45,12 @@ describe('while a video plays', () => {
     expect(getLatestPlayer().playing).toBe(true);
   });
 
-  test.each(['Back', /^Next: /])('%s releases the player and stops the voice', async (name) => {
-    await press(name);
+  test.each([
+    ['going back', 'Back', 'Read the first study topic'],
+    ['opening the next topic', /^Next: /, 'Topic 2 of 32'],
+  ])('%s releases the player and stops the voice', async (_action, buttonName, nextText) => {
+    await press(buttonName);
+    await screen.findByText(nextText);
     expect(getLatestPlayer().isReleased).toBe(true);
     expect(device.speech.isSpeaking()).toBe(false);
   });
@@ -65,6 +69,14 @@ describe('while a video plays', () => {
     await press('Play video');
     expect(getLatestPlayer().playing).toBe(true);
   });
+});
+
+test('moving on to the next topic marks this one as read', async () => {
+  await openFirstTopic();
+  await press(/^Next: /);
+  await screen.findByText('Topic 2 of 32');
+  const { marks } = await device.launch();
+  expect(await marks.getMarkedIds('readMark')).toEqual(new Set(['how-the-tests-work']));
 });
 
 test('offers no practice where the build lacks the linked bank', async () => {

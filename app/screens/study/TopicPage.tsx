@@ -35,6 +35,12 @@ export function TopicPage({ topic }: { topic: StudyTopic }) {
   const nextTopic = studyTopics[topicIndex + 1];
   const practiceRequest = { kind: 'topic', refId: topic.linkedBankId } as const;
 
+  function openNextTopic(topicId: string) {
+    // A topic that fits a tall screen reaches its end with no scroll event.
+    readMark.handleEndReached();
+    navigation.navigate('StudyTopic', { topicId });
+  }
+
   return (
     <Screen>
       <ScreenHeader title={`Topic ${topicIndex + 1} of ${studyTopics.length}`} />
@@ -56,7 +62,7 @@ export function TopicPage({ topic }: { topic: StudyTopic }) {
               <ListRow
                 title={`Next: ${nextTopic.title}`}
                 subtitle={nextTopic.summary}
-                onPress={() => navigation.navigate('StudyTopic', { topicId: nextTopic.id })}
+                onPress={() => openNextTopic(nextTopic.id)}
               />
             )}
           </RowGroup>
