@@ -86,7 +86,7 @@ export const clip02: Clip = {
   hazards: [
     {
       actors: [car],
-      start: 6,
+      start: 5.6,
       end: 10.5,
       clue: 'The blue car on the left starts to roll backwards down its drive.',
       explanation:

@@ -80,7 +80,7 @@ export const clip03: Clip = {
   hazards: [
     {
       actors: [rider],
-      start: 16,
+      start: 15.2,
       end: 20.5,
       clue: 'A horse and rider move forward out of the gateway on the left.',
       explanation:

@@ -82,7 +82,7 @@ export const clip04: Clip = {
   hazards: [
     {
       actors: [passenger],
-      start: 13.5,
+      start: 13.2,
       end: 17.5,
       clue: 'Someone on the right pavement waves at you and breaks into a run.',
       explanation:

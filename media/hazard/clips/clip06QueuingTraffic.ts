@@ -81,7 +81,7 @@ export const clip06: Clip = {
   hazards: [
     {
       actors: queue,
-      start: 17.4,
+      start: 16.9,
       end: 22,
       clue: 'Brake lights come on in both lanes ahead.',
       explanation:

@@ -85,7 +85,7 @@ export const clip09: Clip = {
       actors: [cyclist],
       start: 12,
       end: 16.5,
-      clue: 'The cyclist looks over their right shoulder as they near the parked van.',
+      clue: 'The cyclist looks back and puts out their right arm as they near the parked van.',
       explanation:
         'A cyclist moves out in front of you to pass a parked van. A look over the shoulder usually means a change of position is coming. Drop back and wait until you can overtake with at least 1.5 metres to spare.',
     },

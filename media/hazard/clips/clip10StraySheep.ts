@@ -65,7 +65,7 @@ export const clip10: Clip = {
   hazards: [
     {
       actors: flock.slice(0, 3),
-      start: 14.5,
+      start: 14.2,
       end: 19,
       clue: 'Sheep start to move out of the open gateway on the right.',
       explanation:

@@ -76,9 +76,9 @@ export const clip11: Clip = {
   hazards: [
     {
       actors: [car],
-      start: 8.6,
+      start: 7.7,
       end: 13,
-      clue: 'A white car approaches the junction on the left too fast to stop at the line.',
+      clue: 'A white car comes quickly along the side road on the left, towards the junction.',
       explanation:
         'A car pulls out of a side road and turns right across your path. In fading light, drivers misjudge how close a bus is. Watch the speed of anything approaching a junction, and slow down until you are sure that it is stopping.',
     },

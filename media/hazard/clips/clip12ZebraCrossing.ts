@@ -83,7 +83,7 @@ export const clip12: Clip = {
   hazards: [
     {
       actors: [parent],
-      start: 19,
+      start: 18.4,
       end: 23.5,
       clue: 'The person with a pushchair turns towards the zebra crossing.',
       explanation:

@@ -62,7 +62,7 @@ export const clip13: Clip = {
   hazards: [
     {
       actors: [tractor],
-      start: 4.5,
+      start: 4,
       end: 9.5,
       clue: 'A tractor starts to roll out of the field gateway on the left.',
       explanation:

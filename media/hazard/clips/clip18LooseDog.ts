@@ -85,7 +85,7 @@ export const clip18: Clip = {
       actors: [dog],
       start: 7.5,
       end: 11.5,
-      clue: 'A dog with no lead turns away from its owner and heads for the kerb on the right.',
+      clue: 'On the right, a dog with no lead turns and runs towards the kerb.',
       explanation:
         'A loose dog runs into the road. It may turn back without warning, and its owner may run after it. Brake in a straight line rather than swerving, and wait until it is under control.',
     },

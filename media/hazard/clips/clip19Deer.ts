@@ -83,7 +83,7 @@ export const clip19: Clip = {
   hazards: [
     {
       actors: [leadingDeer],
-      start: 12.5,
+      start: 11.4,
       end: 16.5,
       clue: 'A deer steps out of the trees on to the left verge.',
       explanation:

@@ -68,7 +68,7 @@ export const clip20: Clip = {
   hazards: [
     {
       actors: [ambulance],
-      start: 17.1,
+      start: 16.8,
       end: 21.5,
       clue: 'Blue flashing lights appear in the side road on the right.',
       explanation:

@@ -39,6 +39,10 @@ const patrol: Actor = {
   model: 'adult',
   colour: COLOURS.highVisibility,
   accessory: 'patrolSign',
+  signAngle: [
+    [23.5, Math.PI],
+    [24.3, 0],
+  ],
   armAngle: [
     [28.2, 0],
     [29, 1.5],
@@ -108,9 +112,9 @@ export const clip21: Clip = {
     },
     {
       actors: [patrol],
-      start: 24,
+      start: 23.8,
       end: 28.5,
-      clue: 'The school crossing patrol steps towards the road with the sign raised.',
+      clue: 'The school crossing patrol raises the sign and steps towards the road.',
       explanation:
         'A school crossing patrol walks out to stop the traffic. You must stop when the sign is shown. Pull up gently, well short of the patrol, and wait until everyone is back on the pavement.',
     },

@@ -57,6 +57,8 @@ export interface Actor {
   headYaw?: Keyframes;
   /** Sideways angle of the right arm in radians: 1.5 is horizontal. */
   armAngle?: Keyframes;
+  /** Forward tilt of a patrol sign in radians: 0 is upright and π is inverted. */
+  signAngle?: Keyframes;
   /** 0 is standing and 1 is seated at car height. */
   crouch?: Keyframes;
 }

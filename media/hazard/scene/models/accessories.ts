@@ -1,9 +1,11 @@
 import { CircleGeometry, ConeGeometry, CylinderGeometry, type Group } from 'three';
 import type { Accessory } from '../../script/actors';
+import { sampleEased } from '../../script/keyframes';
 import { LEFT, SIDES } from '../../script/route';
 import { getPatrolSignTexture } from '../textures/signs';
 import { poseArm, type Figure } from './figure';
 import {
+  addJoint,
   addParts,
   createBox,
   createEllipsoid,
@@ -14,7 +16,9 @@ import {
 } from './parts';
 
 interface AccessoryModel {
-  attach(root: Group, figure: Figure, context: ModelContext): void;
+  attach?(root: Group, figure: Figure, context: ModelContext): void;
+  /** For an accessory that moves independently of the figure. Returns its per-frame updater. */
+  attachAnimated?(root: Group, context: ModelContext): (time: number) => void;
   /** Overrides the walking pose, for an accessory that is held. */
   applyPose?(figure: Figure): void;
 }
@@ -111,22 +115,21 @@ export const ACCESSORY_MODELS: Record<Accessory, AccessoryModel> = {
     },
   },
   patrolSign: {
-    attach(root, _figure, { plainMaterial, materials }) {
-      addParts(root, plainMaterial, [
-        [createTube([-0.24, 0.25, -0.36], [-0.24, 1.9, -0.36], 0.022), '#f0e62a'],
-      ]);
+    attachAnimated(root, { actor, plainMaterial, materials }) {
+      const grip = addJoint(root, [-0.24, 1.22, -0.36]);
+      addParts(grip, plainMaterial, [[createTube([0, -0.97, 0], [0, 0.68, 0], 0.022), '#f0e62a']]);
       const createFace = (angle: number): Part => [
-        new CircleGeometry(0.27, 18)
-          .translate(0, 0, 0.01)
-          .rotateY(angle)
-          .translate(-0.24, 2.15, -0.36),
+        new CircleGeometry(0.27, 18).translate(0, 0.93, 0.01).rotateY(angle),
         '#fff',
       ];
       addParts(
-        root,
+        grip,
         materials.createSurface({ map: getPatrolSignTexture() }),
         SIDES.map((side) => createFace((side * Math.PI) / 2)),
       );
+      return (time) => {
+        grip.rotation.x = -sampleEased(actor.signAngle, time);
+      };
     },
     applyPose: raiseLeftForearm,
   },

@@ -21,7 +21,8 @@ export function createPedestrian(context: ModelContext): Model {
   // A child's head is larger in proportion.
   figure.head.scale.setScalar(scale ** -0.7);
   const accessory = actor.accessory && ACCESSORY_MODELS[actor.accessory];
-  accessory?.attach(root, figure, context);
+  accessory?.attach?.(root, figure, context);
+  const updateAccessory = accessory?.attachAnimated?.(root, context);
   const phaseShift = random.getFloat(0, 6);
 
   return {
@@ -55,6 +56,7 @@ export function createPedestrian(context: ModelContext): Model {
         poseArm(limbs, -lerp(0.33, 0.75, running) * swing, lerp(0.3, 1.45, running) - 0.17 * swing);
       }
       accessory?.applyPose?.(figure);
+      updateAccessory?.(time);
       applyGestures(figure, context, time);
     },
   };

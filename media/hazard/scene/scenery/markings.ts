@@ -41,8 +41,8 @@ function getControlledAreas(site: Site): Span[] {
   );
 }
 
-/** The centre or lane line and, outside built-up areas, the edge lines. */
-export function addLaneMarkings(site: Site, centreOffset: number): void {
+/** The centre or lane line and, outside built-up areas, edge lines that are broken along `layBys`. */
+export function addLaneMarkings(site: Site, centreOffset: number, layBys: Span[] = []): void {
   const { centreLine, laneOffset, halfWidth, isBuiltUp } = site.clip.setting;
   for (const span of subtractSpans(
     { side: LEFT, from: site.from, to: site.to },
@@ -59,12 +59,16 @@ export function addLaneMarkings(site: Site, centreOffset: number): void {
   if (isBuiltUp) return;
   const edgeOffset = Math.min(2 * laneOffset, halfWidth - 0.2);
   for (const side of SIDES) {
-    for (const { from, to } of subtractSpans(
-      { side, from: site.from, to: site.to },
-      getJunctionSpans(site),
-    )) {
+    for (const { from, to } of subtractSpans({ side, from: site.from, to: site.to }, [
+      ...getJunctionSpans(site),
+      ...layBys,
+    ])) {
       addLine(site, from, to, centreOffset + side * edgeOffset, 0.14);
     }
+  }
+  for (const { side, from, to } of layBys) {
+    for (const start of createRange(from, to, 2))
+      addLine(site, start, start + 1, centreOffset + side * edgeOffset, 0.14);
   }
 }
 
@@ -137,7 +141,8 @@ function addBusStopCage(site: Site, side: Side, at: number): void {
 
 export function addMarkings(site: Site): void {
   const { clip } = site;
-  addLaneMarkings(site, 0);
+  const layBys = getFeatures(clip, 'frontage').filter(({ frontage }) => frontage === 'layBy');
+  addLaneMarkings(site, 0, layBys);
   for (const { side, at } of getFeatures(clip, 'sideRoad')) addGiveWayLines(site, side, at);
   for (const { at } of getFeatures(clip, 'zebraCrossing')) addZebraMarkings(site, at);
   for (const { at } of getFeatures(clip, 'slowMarking'))
