@@ -1,3 +1,4 @@
+import type { QuestionRef } from '@/domain/content/question';
 import type { LatestAnswers } from '@/domain/statistics/latestAnswers';
 import type { TopicTotals } from '@/domain/statistics/topicStatistics';
 
@@ -14,22 +15,24 @@ export function createStatisticsRepository(database: ProgressDatabase) {
       );
     },
 
-    async getLatestAnswers(): Promise<LatestAnswers> {
-      // With MAX, SQLite takes the other columns from the row that holds the maximum. One JSON
-      // value crosses from SQLite much faster than a row for each question.
+    async getLatestAnswers(questions: QuestionRef[]): Promise<LatestAnswers> {
+      // One index seek for each question, however long its history. One JSON value crosses from
+      // SQLite much faster than a row for each question.
       const [result] = await database.getAll<{ rowsJson: string }>(
-        `SELECT json_group_array(json_array(question_id, question_hash, correct, latest_at)) AS rowsJson
-         FROM (
-           SELECT question_id, question_hash, correct, MAX(answered_at) AS latest_at
-           FROM answers WHERE is_counted = 1 GROUP BY question_id
-         )`,
+        `SELECT json_group_array(json((
+           SELECT json_array(question_id, question_hash, correct, answered_at) FROM answers
+           WHERE is_counted = 1 AND question_id = value ORDER BY answered_at DESC LIMIT 1
+         ))) AS rowsJson FROM json_each(?)`,
+        [JSON.stringify(questions.map(({ id }) => id))],
       );
-      const rows = JSON.parse(result?.rowsJson ?? '[]') as LatestAnswerRow[];
+      const rows = JSON.parse(result?.rowsJson ?? '[]') as (LatestAnswerRow | null)[];
       return new Map(
-        rows.map(([questionId, questionHash, correct, answeredAt]) => [
-          questionId,
-          { questionHash, correct: correct === 1, answeredAt },
-        ]),
+        rows
+          .filter((row) => row !== null)
+          .map(([questionId, questionHash, correct, answeredAt]) => [
+            questionId,
+            { questionHash, correct: correct === 1, answeredAt },
+          ]),
       );
     },
 

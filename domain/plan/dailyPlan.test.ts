@@ -67,7 +67,7 @@ describe('over 21 days', () => {
       const [mockNo] = getRefIds(plan, 'caseMock');
       const mock = content.caseMocks.find((caseMock) => String(caseMock.mockNo) === mockNo);
       if (!mock) return;
-      const latestAnswers = await storage.statistics.getLatestAnswers();
+      const latestAnswers = await storage.statistics.getLatestAnswers(storage.content.questions);
       seenCounts.push(
         getCaseQuestions(content, mock.caseIds).filter(({ id }) => latestAnswers.has(id)).length,
       );

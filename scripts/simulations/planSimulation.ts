@@ -25,7 +25,7 @@ export async function simulatePlan(dailyMinutes: number, missedDayIndexes: numbe
     learner.advanceDays(1);
   }
 
-  const latestAnswers = await storage.statistics.getLatestAnswers();
+  const latestAnswers = await storage.statistics.getLatestAnswers(storage.content.questions);
   const { readDays, clips } = await loadPlanProgress(storage, learner.getToday());
   const getSeenPercentage = (questions: typeof content.questions) =>
     getPercentage(getCoverage(questions, latestAnswers).seenCount, questions.length);

@@ -7,7 +7,7 @@ export async function loadTheoryOverview({ attempts, statistics, content, device
   const [mocks, topicTotals, latestAnswers] = await Promise.all([
     attempts.getSummaries('theoryMock'),
     statistics.getTopicTotals(),
-    statistics.getLatestAnswers(),
+    statistics.getLatestAnswers(content.theoryQuestions),
   ]);
   const seenCounts = countSeenByBank(content.theoryQuestions, latestAnswers);
 

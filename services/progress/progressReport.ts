@@ -24,7 +24,7 @@ export async function loadTheoryProgress(storage: AppStorage) {
     storage.access.getState(),
     loadMockHistory(storage, 'theoryMock'),
     statistics.getTopicTotals(),
-    statistics.getLatestAnswers(),
+    statistics.getLatestAnswers(content.theoryQuestions),
     loadReviewCards(storage),
   ]);
   const questions = getAccessibleQuestions(content, access);
@@ -49,7 +49,7 @@ export async function loadCaseProgress(storage: AppStorage) {
   const [access, mocks, latestAnswers] = await Promise.all([
     storage.access.getState(),
     loadMockHistory(storage, 'caseMock'),
-    statistics.getLatestAnswers(),
+    statistics.getLatestAnswers(content.questions.filter(({ caseId }) => caseId !== null)),
   ]);
   const questions = getAccessibleQuestions(content, access);
 

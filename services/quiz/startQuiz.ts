@@ -98,11 +98,10 @@ async function selectQuestions(
   switch (request.kind) {
     case 'theoryMock':
       return drawSample(content.theoryQuestions, THEORY_MOCK.questionCount, getRandom);
-    case 'topic':
-      return orderForPractice(
-        content.theoryQuestions.filter(({ bankId }) => bankId === request.refId),
-        await statistics.getLatestAnswers(),
-      );
+    case 'topic': {
+      const questions = content.theoryQuestions.filter(({ bankId }) => bankId === request.refId);
+      return orderForPractice(questions, await statistics.getLatestAnswers(questions));
+    }
     case 'caseStudy':
       return getCaseQuestions(content, [request.refId]);
     case 'caseMock': {
