@@ -10,7 +10,7 @@ import { deviceConnectivity } from './connectivity';
 import { deviceLinks } from './links';
 import type { Services } from './services';
 import { deviceSpeechEngine } from './speech/deviceSpeechEngine';
-import { openDeviceDatabases } from './storage/deviceDatabases';
+import { createDatabaseOpener } from './storage/deviceDatabases';
 import { deviceSecureStore } from './storage/deviceSecureStore';
 
 export function createDeviceServices({
@@ -20,7 +20,7 @@ export function createDeviceServices({
   const serverServices = createServerServices(secureStore, getApiUrl);
   return {
     ...serverServices,
-    openDatabases: () => openDeviceDatabases(AsyncStorage),
+    openDatabases: createDatabaseOpener(AsyncStorage),
     keyValueStore: AsyncStorage,
     secureStore,
     clock: systemClock,

@@ -14,7 +14,21 @@ export interface Databases {
   progress: SqlDatabase;
 }
 
-export async function openDeviceDatabases(keyValueStore: KeyValueStore): Promise<Databases> {
+/**
+ * Returns a function that opens the databases on its first call, and shares them with later calls.
+ * Android mounts the app again in the same runtime when it recreates the activity, as after a
+ * change of font size, and writes from two connections to one file would fail with SQLITE_BUSY.
+ */
+export function createDatabaseOpener(keyValueStore: KeyValueStore): () => Promise<Databases> {
+  let databases: Promise<Databases> | undefined;
+  return () =>
+    (databases ??= openDatabases(keyValueStore).catch((error: unknown) => {
+      databases = undefined;
+      throw error;
+    }));
+}
+
+async function openDatabases(keyValueStore: KeyValueStore): Promise<Databases> {
   await installContent(keyValueStore);
   const content = await openDatabase(CONTENT_DATABASE_NAME);
   const progress = await openDatabase(PROGRESS_DATABASE_NAME);
@@ -35,7 +49,8 @@ async function installContent(keyValueStore: KeyValueStore): Promise<void> {
 }
 
 async function openDatabase(name: string): Promise<SqlDatabase> {
-  const connection = await openDatabaseAsync(name);
+  // Android closes a cached connection as soon as any one of its JavaScript objects is collected.
+  const connection = await openDatabaseAsync(name, { useNewConnection: true });
   return createSqlDatabase({
     execute: (sql) => connection.execAsync(sql),
     async run(sql, parameters = []) {
