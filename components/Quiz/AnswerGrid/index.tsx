@@ -17,7 +17,8 @@ export interface AnswerGridProps {
 export function AnswerGrid({ answers, currentIndex, onSelect }: AnswerGridProps) {
   const styles = useStyles();
   const { isTablet } = useTheme();
-  const width = `${100 / (isTablet ? 10 : 6)}%` as const;
+  // Under 100, because Yoga's rounding can make a full row too wide and wrap its last cell.
+  const width = `${99.99 / (isTablet ? 10 : 6)}%` as const;
 
   return (
     <View style={styles.grid}>
