@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Buttons/Touchable';
@@ -17,6 +17,9 @@ const TAB_APPEARANCES: Record<keyof TabParamList, { label: string; icon: IconNam
   CaseStudies: { label: 'Case Studies', icon: 'clipboard' },
   More: { label: 'More', icon: 'grid' },
 };
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -39,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={selectTab}
               style={[styles.tab, isSelected && styles.selectedTab]}

@@ -6,5 +6,5 @@ import type { TestDevice } from './testDevice';
 /** Renders the whole app with its native components, and waits for the tabs. */
 export async function renderApp(device: TestDevice): Promise<void> {
   render(<App services={device.services} />);
-  await screen.findByRole('tab', { name: 'Home' }, { timeout: 20_000 });
+  await screen.findByRole('button', { name: 'Home', selected: true }, { timeout: 20_000 });
 }

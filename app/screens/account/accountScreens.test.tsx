@@ -10,8 +10,8 @@ let server;
 let device;
 let credentials;
 
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
   await act(async () => undefined);
 }
 
@@ -20,7 +20,7 @@ const typeText = (label, text) =>
 
 async function openSignIn() {
   await renderApp(device);
-  await press('More', 'tab');
+  await press('More');
   await press(/^Account/);
   await press('Sign in');
 }

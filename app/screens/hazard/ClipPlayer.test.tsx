@@ -50,7 +50,7 @@ const getStoredAttempts = () => device.databases.progress.getAll('SELECT score F
 
 async function openHazardTab() {
   await renderApp(device);
-  await press('Hazard', 'tab');
+  await press('Hazard');
 }
 
 async function startFreeClip() {

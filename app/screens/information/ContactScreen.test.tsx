@@ -9,15 +9,15 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 let device: TestDevice;
 
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
   await act(async () => undefined);
 }
 
 beforeEach(async () => {
   device = createTestDevice();
   await renderApp(device);
-  await press('More', 'tab');
+  await press('More');
   await press('Contact');
 });
 

@@ -26,7 +26,7 @@ export function QueryStatus({ query }: QueryStatusProps) {
     );
   }
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
       {[128, 64, 64, 64].map((height, index) => (
         <View key={index} style={[styles.block, { height }]} />
       ))}

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/Buttons/IconButton';
+import { useAnnouncement } from '@/components/Feedback/useAnnouncement';
 import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
 
@@ -18,8 +20,11 @@ export interface StepperProps {
 
 export function Stepper({ label, value, valueText, min, max, step, onChange }: StepperProps) {
   const styles = useStyles();
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? valueText : null);
 
   function changeBy(change: number) {
+    setHasChanged(true);
     // Rounding keeps fractional steps from adding up to values such as 1.2000000000000002.
     onChange(Math.min(max, Math.max(min, Number((value + change).toFixed(2)))));
   }
@@ -32,7 +37,7 @@ export function Stepper({ label, value, valueText, min, max, step, onChange }: S
         color={value > min ? 'primary' : 'borderStrong'}
         onPress={() => changeBy(-step)}
       />
-      <AppText variant="bodyStrong" align="center" tabular aria-live="polite" style={styles.value}>
+      <AppText variant="bodyStrong" align="center" tabular style={styles.value}>
         {valueText}
       </AppText>
       <IconButton

@@ -15,7 +15,8 @@ export function ToggleRow({ value, onChange, ...rowProps }: ToggleRowProps) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.borderStrong, true: colors.primaryGradientStart }}

@@ -29,6 +29,8 @@ export function TrendLine({ scores, passMark }: TrendLineProps) {
 
   return (
     <View
+      // A layout-only view is flattened away on a phone, and its label with it.
+      collapsable={false}
       role="img"
       aria-label={`Recent scores: ${scores.join(', ')}`}
       style={{ height: HEIGHT }}

@@ -60,7 +60,8 @@ export function ListRow(props: ListRowProps) {
       </View>
       {!isStacked && trailing}
       {isLocked && (
-        <View role="img" aria-label="Locked">
+        // A layout-only view is flattened away on a phone, and its label with it.
+        <View role="img" aria-label="Locked" collapsable={false}>
           <Icon name="lock" size={18} color="textMuted" />
         </View>
       )}

@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Modal, Platform, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, useWindowDimensions, View, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +16,10 @@ import { createThemedStyles } from '@/context/ThemeContext';
 
 const FIXED_HEIGHT_SNAP_POINTS = ['85%'];
 /** An iOS modal ignores the orientation of the screen behind it. */
-const CAN_ROTATE = Platform.OS === 'ios' && Platform.isPad;
+const SUPPORTED_ORIENTATIONS: ModalProps['supportedOrientations'] =
+  Platform.OS === 'ios' && Platform.isPad
+    ? ['portrait', 'portrait-upside-down', 'landscape']
+    : ['portrait'];
 const ANIMATION = { duration: MOTION_DURATION_MS };
 
 export interface SheetProps {
@@ -51,11 +54,15 @@ export function Sheet({ title, header, onClose, footer, pageKey, children }: She
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={CAN_ROTATE ? ['portrait', 'landscape'] : ['portrait']}
+      supportedOrientations={SUPPORTED_ORIENTATIONS}
       aria-label={title}
       onRequestClose={slideAway}
     >
-      <GestureHandlerRootView style={styles.root}>
+      <GestureHandlerRootView
+        collapsable={false}
+        style={styles.root}
+        onAccessibilityEscape={slideAway}
+      >
         <BottomSheet
           ref={sheetRef}
           // By default the whole sheet is one element, which hides its content from VoiceOver.
