@@ -12,6 +12,7 @@ import { ContinueCard } from './home/ContinueCard';
 import { DueReviewsCard } from './home/DueReviewsCard';
 import { FirstUseCard } from './home/FirstUseCard';
 import { LastMockCard } from './home/LastMockCard';
+import { ModuleChips } from './home/ModuleChips';
 import { ModuleList } from './home/ModuleList';
 import { TestDatesRow } from './home/TestDatesRow';
 import { TodayCard } from './home/TodayCard';
@@ -63,8 +64,9 @@ export function HomeTab() {
             </RowGroup>
           </>
         )}
-        {overview && <ModuleList />}
+        {overview?.hasAttempts === false && <ModuleList />}
         {overview && countdown === null && <TestDatesRow testDays={testDays} />}
+        {overview?.hasAttempts && <ModuleChips />}
       </ScreenBody>
     </Screen>
   );
