@@ -1,5 +1,8 @@
 import type { AttemptSummary } from './attempt';
 
+/** The most mocks that a score chart shows. */
+export const CHART_MOCK_COUNT = 10;
+
 export interface ItemStatus {
   /** The submitted attempt with the highest score, or null where there is none. */
   bestAttempt: AttemptSummary | null;

@@ -1,5 +1,5 @@
 import { getAccessibleQuestions } from '@/domain/access/accessibleQuestions';
-import { getTrendAttempts } from '@/domain/attempts/history';
+import { CHART_MOCK_COUNT, getTrendAttempts } from '@/domain/attempts/history';
 import { CASE_SUBJECT_TITLES, type CaseSubject } from '@/domain/content/catalogue';
 import { collectEvidence, estimateMockScore } from '@/domain/estimate/mockEstimate';
 import { getCoverage } from '@/domain/statistics/coverage';
@@ -7,8 +7,6 @@ import { getTopicStatistics } from '@/domain/statistics/topicStatistics';
 
 import { loadReviewCards } from '../review/reviewCards';
 import type { AppStorage } from '../storage/appStorage';
-
-const CHART_MOCK_COUNT = 10;
 
 /** Returns the latest mocks of `kind` that reflect ability, oldest first. */
 export async function loadMockHistory(

@@ -1,10 +1,12 @@
 import type { ScreenProps } from '@/app/navigation/stack';
 import { ActionButton } from '@/components/Buttons/ActionButton';
+import { MockTrendCard } from '@/components/Charts/MockTrendCard';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { Screen } from '@/components/Layout/Screen';
 import { ScreenHeader } from '@/components/Layout/ScreenHeader';
 import { RowList } from '@/components/List/RowList';
 import { MockHistoryRow } from '@/components/Quiz/MockHistoryRow';
+import { HAZARD_MOCK } from '@/domain/attempts/mockRules';
 import { useHazardOverview } from '@/hooks/hazard/useHazardQueries';
 import { useOpenAttempt } from '@/hooks/quiz/useOpenAttempt';
 
@@ -21,6 +23,13 @@ export function HazardPastMocksScreen({ navigation }: ScreenProps<'HazardPastMoc
       <RowList
         items={query.data.pastMocks}
         getKey={(mock) => mock.id}
+        header={
+          <MockTrendCard
+            pastMocks={query.data.pastMocks}
+            passMark={HAZARD_MOCK.passMark}
+            maxScore={HAZARD_MOCK.maxScore}
+          />
+        }
         renderRow={(mock) => <MockHistoryRow attempt={mock} onPress={() => openAttempt(mock)} />}
         emptyState={
           <EmptyState title="No mocks yet" message="Each mock you finish is kept here to review.">
