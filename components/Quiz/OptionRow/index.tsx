@@ -38,7 +38,7 @@ export interface OptionRowProps {
 
 export function OptionRow(props: OptionRowProps) {
   const { letter, option, state, isChosen, isBeingSpoken, onPress } = props;
-  const { colors } = useTheme();
+  const { colors, isTablet } = useTheme();
   const tone = STATE_TONES[state];
   const accentColor = tone ? colors[TONE_COLORS[tone].text] : null;
   const backgroundColor = tone ? colors[TONE_COLORS[tone].surface] : colors.surface;
@@ -53,7 +53,10 @@ export function OptionRow(props: OptionRowProps) {
       onPress={onPress}
       style={[
         styles.option,
-        typeof option !== 'string' && styles.pictureOption,
+        typeof option !== 'string' && [
+          styles.pictureOption,
+          isTablet && styles.tabletPictureOption,
+        ],
         { backgroundColor, borderColor },
       ]}
     >
@@ -90,7 +93,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
-  pictureOption: { width: '48.5%', flexDirection: 'column', alignItems: 'flex-start' },
+  pictureOption: { width: '40%', flexGrow: 1, flexDirection: 'column', alignItems: 'flex-start' },
+  tabletPictureOption: { width: '20%' },
   letter: {
     width: 30,
     height: 30,

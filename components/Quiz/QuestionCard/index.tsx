@@ -1,11 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useColumnWidth } from '@/components/Layout/useColumnWidth';
 import { EnlargeablePicture } from '@/components/Pictures/EnlargeablePicture';
 import { OptionRow, type OptionState } from '@/components/Quiz/OptionRow';
 import { SpokenText } from '@/components/Speech/SpokenText';
 import { SPACING } from '@/constants/layout';
 import { useTheme } from '@/context/ThemeContext';
 import { getOptionLetter, type Question } from '@/domain/content/question';
+
+const SIDE_PICTURE_WIDTH = 124;
+/** The narrowest column, in text-scaled points, that fits a stem and a picture side by side. */
+const SIDE_PICTURE_MIN_COLUMN_WIDTH = 340;
 
 export interface QuestionCardProps {
   question: Question;
@@ -19,9 +24,16 @@ export interface QuestionCardProps {
 
 export function QuestionCard(props: QuestionCardProps) {
   const { question, chosenIndex, isMarked, spokenIndex, onChoose } = props;
-  const { isTablet } = useTheme();
+  const { isTablet, textScale } = useTheme();
+  const columnWidth = useColumnWidth();
   const { picture } = question;
   const isDiagram = picture !== null && picture.aspectRatio > 1.2;
+  // A sign beside the stem leaves room for the options and the explanation without scrolling.
+  const isPictureBesideStem =
+    picture !== null &&
+    !isDiagram &&
+    !isTablet &&
+    columnWidth / textScale >= SIDE_PICTURE_MIN_COLUMN_WIDTH;
 
   function getOptionState(optionIndex: number): OptionState {
     if (isMarked && optionIndex === question.correctIndex) return 'correct';
@@ -31,19 +43,24 @@ export function QuestionCard(props: QuestionCardProps) {
 
   return (
     <View style={styles.card}>
-      <SpokenText
-        role="heading"
-        aria-level={2}
-        variant="question"
-        segments={[question.stem]}
-        activeIndex={spokenIndex}
-      />
-      {picture && (
-        <EnlargeablePicture
-          picture={picture}
-          maxHeight={(isDiagram ? 200 : 140) * (isTablet ? 1.5 : 1)}
+      <View style={isPictureBesideStem ? styles.promptRow : styles.card}>
+        <SpokenText
+          role="heading"
+          aria-level={2}
+          variant="question"
+          segments={[question.stem]}
+          activeIndex={spokenIndex}
+          style={isPictureBesideStem && styles.stemBesidePicture}
         />
-      )}
+        {picture && (
+          <View style={isPictureBesideStem && styles.pictureBesideStem}>
+            <EnlargeablePicture
+              picture={picture}
+              maxHeight={(isDiagram ? 200 : 140) * (isTablet ? 1.5 : 1)}
+            />
+          </View>
+        )}
+      </View>
       <View role="radiogroup" aria-label="Answers" style={styles.options}>
         {question.options.map((option, optionIndex) => (
           <OptionRow
@@ -63,10 +80,12 @@ export function QuestionCard(props: QuestionCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
+  promptRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stemBesidePicture: { flex: 1 },
+  pictureBesideStem: { width: SIDE_PICTURE_WIDTH },
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    rowGap: SPACING.sm,
+    gap: SPACING.sm,
   },
 });
