@@ -3,6 +3,7 @@ import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
+import { useAnnouncement } from '@/components/Feedback/useAnnouncement';
 import { ScreenBody } from '@/components/Layout/ScreenBody';
 import { FlagButton } from '@/components/Quiz/FlagButton';
 import { QuestionCard } from '@/components/Quiz/QuestionCard';
@@ -46,6 +47,8 @@ export function QuestionPage(props: QuestionPageProps) {
       (option, index) => `${getOptionLetter(index)}: ${getOptionText(option)}`,
     ),
   ]);
+  // A screen reader's focus stays on the Next button when the question changes.
+  useAnnouncement(`${label}. ${question.stem}`);
 
   function chooseOption(optionIndex: number) {
     hasJustAnsweredRef.current = true;
@@ -71,7 +74,7 @@ export function QuestionPage(props: QuestionPageProps) {
       onLayout={(event) => (viewportHeightRef.current = event.nativeEvent.layout.height)}
     >
       <View style={styles.toolbar}>
-        <AppText variant="secondary" color="textMuted" style={styles.label}>
+        <AppText variant="secondary" color="textMuted" maxScale={1.4} style={styles.label}>
           {label}
         </AppText>
         {onToggleFlag && <FlagButton isFlagged={answer.flagged} onToggle={onToggleFlag} />}

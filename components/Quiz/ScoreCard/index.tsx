@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useAnnouncement } from '@/components/Feedback/useAnnouncement';
 import { FigureRow, type FigureRowProps } from '@/components/Indicators/FigureRow';
 import { getPercentageTone } from '@/components/Indicators/percentageTone';
 import { ScoreRing } from '@/components/Indicators/ScoreRing';
@@ -23,6 +24,7 @@ export function ScoreCard({ attempt, figures }: ScoreCardProps) {
   const { score, maxScore } = attempt;
   const passMark = getPassMark(attempt.kind);
   const { verdict, tone } = getVerdict(attempt);
+  useAnnouncement(`${score} out of ${maxScore}. ${verdict}`);
 
   return (
     <Card style={styles.card}>
