@@ -29,7 +29,8 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Phones don't hint fonts. With hinting, text is wider and wraps where a phone's would not.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },

@@ -11,6 +11,18 @@ test('More, Settings and About', async ({ app, capture }) => {
   await capture('about');
 });
 
+test('a failed save', async ({ app, page, capture }) => {
+  await app.open('/settings');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await page.getByRole('switch', { name: 'Haptics' }).click();
+  await app.getText("We couldn't save that").waitFor();
+  await capture('save-failed');
+});
+
 test('errors', async ({ app, capture }) => {
   await app.open('/results/unknown');
   await capture('not-found');

@@ -1,5 +1,7 @@
 import { test } from './fixtures';
 
+const MINUTE_MS = 60_000;
+
 test('first use and topic practice', async ({ app, capture }) => {
   await app.open();
   await capture('home-first-use');
@@ -25,6 +27,8 @@ test('picture questions', async ({ app, capture }) => {
   await app.tap(/^Enlarge picture/);
   await capture('practice-picture-enlarged');
   await app.getSheet('Picture').getByRole('button', { name: 'Close' }).click();
+  await app.answerQuestion({ isCorrect: false });
+  await capture('practice-picture-marked');
   while (typeof (await app.getCurrentQuestion()).options[0] === 'string') await app.tap('Next');
   await capture('practice-picture-options');
   await app.answerQuestion({ isCorrect: false });
@@ -53,6 +57,28 @@ test('theory mock', async ({ app, capture }) => {
   await capture('review-question');
 });
 
+test('a mock that runs out of time', async ({ app, page, capture }) => {
+  await app.open('/theory/past-mocks');
+  await capture('past-mocks-empty');
+  await app.tap('Start mock test');
+  await app.tap('Start the clock');
+  await app.answerQuestions({ count: 2, correctCount: 2 });
+  await page.clock.setSystemTime(Date.now() + 111 * MINUTE_MS);
+  await page.getByRole('timer', { name: /^(0:)?0?3:/ }).waitFor();
+  await capture('mock-last-minutes');
+
+  await app.tap('Close');
+  await app.tap('Leave and come back');
+  await page.clock.setSystemTime(Date.now() + 240 * MINUTE_MS);
+  await app.relaunch();
+  await app.getText('Expired while away').waitFor();
+  await capture('home-mock-expired');
+  await app.tap(/^Last mock/);
+  await capture('mock-result-expired');
+  await app.open('/theory/past-mocks');
+  await capture('past-mocks-expired');
+});
+
 test('a learner with three weeks of progress', async ({ app, capture }) => {
   await app.open('/theory');
   await app.unlockModules();
@@ -65,7 +91,10 @@ test('a learner with three weeks of progress', async ({ app, capture }) => {
   await capture('past-mocks');
   await app.tap('Back');
   await app.openTab('Home');
+  await app.getText('Review now').waitFor();
   await capture('home-progress');
+  await app.getButton(/^Module 2/).scrollIntoViewIfNeeded();
+  await capture('home-progress-end');
   await app.tap(/^Last mock/);
   await capture('mock-result-pass');
 });
