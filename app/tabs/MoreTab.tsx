@@ -9,6 +9,7 @@ import { ScreenBody } from '@/components/Layout/ScreenBody';
 import { TabHeader } from '@/components/Layout/TabHeader';
 import { TileRow } from '@/components/Layout/TileRow';
 import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/context/ThemeContext';
 import { NO_PASS_GUARANTEE } from '@/domain/content/provenance';
 
 import { AccountRow } from '../screens/account/AccountRow';
@@ -34,6 +35,7 @@ const TILE_ROWS = [
 
 export function MoreTab() {
   const navigation = useNavigation();
+  const { isStacked } = useTheme();
   return (
     <Screen>
       <ScreenBody>
@@ -42,9 +44,17 @@ export function MoreTab() {
         {TILE_ROWS.map((tiles) => (
           <TileRow key={tiles[0].screen}>
             {tiles.map(({ title, icon, screen }) => (
-              <Card key={screen} onPress={() => navigation.navigate(screen)} style={styles.tile}>
+              <Card
+                key={screen}
+                onPress={() => navigation.navigate(screen)}
+                style={isStacked ? styles.stackedTile : styles.tile}
+              >
                 <IconTile name={icon} />
-                <AppText variant="bodyStrong" align="center">
+                <AppText
+                  variant="bodyStrong"
+                  align={isStacked ? 'left' : 'center'}
+                  style={styles.title}
+                >
                   {title}
                 </AppText>
               </Card>
@@ -61,4 +71,6 @@ export function MoreTab() {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACING.sm },
+  stackedTile: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flexShrink: 1 },
 });

@@ -16,9 +16,11 @@ export function SeenCasesNotice({ caseIds, startedAt }: SeenCasesNoticeProps) {
 
   const hasStarted = startedAt !== undefined;
   const opening = hasStarted ? "Before this mock you'd seen" : "You've already seen";
+  const seenCases =
+    seenCount === caseIds.length ? `all ${seenCount}` : `${seenCount} of these ${caseIds.length}`;
   const message =
     seenCount === 0
       ? `All ${caseIds.length} cases ${hasStarted ? 'were' : 'are'} new to you.`
-      : `${opening} ${seenCount} of these ${caseIds.length} cases, so the real test may feel harder.`;
+      : `${opening} ${seenCases} cases, so the real test may feel harder.`;
   return <Notice icon="eye" message={message} />;
 }

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/List/ListRow';
 import { RowList } from '@/components/List/RowList';
 import { AnswerFilterChips } from '@/components/Quiz/AnswerFilterChips';
 import type { Tone } from '@/constants/colors';
+import { useTheme } from '@/context/ThemeContext';
 import { isAnswered, isMockKind, type Answer } from '@/domain/attempts/attempt';
 import { filterAnswers, type AnswerFilter } from '@/domain/attempts/results';
 import { useSubmittedQuiz } from '@/hooks/quiz/useSubmittedQuiz';
@@ -21,6 +22,7 @@ const PRACTICE_FILTERS: AnswerFilter[] = ['all', 'wrong'];
 export function ReviewListScreen({ route, navigation }: ScreenProps<'ReviewList'>) {
   const { attemptId } = route.params;
   const query = useSubmittedQuiz(attemptId);
+  const { isStacked } = useTheme();
   const [filter, setFilter] = useState<AnswerFilter>('all');
   if (!query.data) return <PendingScreen query={query} />;
 
@@ -48,7 +50,7 @@ export function ReviewListScreen({ route, navigation }: ScreenProps<'ReviewList'
               icon={icon}
               iconTone={tone}
               title={questionsById.get(questionId)?.stem ?? 'This question has been removed'}
-              titleLineLimit={2}
+              titleLineLimit={isStacked ? 5 : 2}
               subtitle={`Question ${index + 1} · ${label}${answer.flagged ? ' · Flagged' : ''}`}
               onPress={() =>
                 navigation.navigate('ReviewQuestion', { attemptId, questionId, filter })

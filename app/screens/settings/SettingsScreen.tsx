@@ -45,7 +45,7 @@ export function SettingsScreen() {
           <ToggleRow
             icon="smartphone"
             title="Haptics"
-            subtitle="A small vibration when you answer"
+            subtitle="Vibrate when you answer"
             value={preferences.hapticsEnabled}
             onChange={(hapticsEnabled) => updatePreferences({ hapticsEnabled })}
           />

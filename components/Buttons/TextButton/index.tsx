@@ -45,10 +45,11 @@ const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
   },
   centered: { justifyContent: 'center' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: SPACING.xs },
 });

@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { TONE_COLORS, type Tone } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { TYPE_SCALE } from '@/constants/typography';
 import { useTheme } from '@/context/ThemeContext';
 
 import { useAnnouncement } from '../useAnnouncement';
@@ -17,13 +18,15 @@ export interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'primary', icon = 'info', isAnnounced }: NoticeProps) {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const { surface, text } = TONE_COLORS[tone];
   useAnnouncement(isAnnounced ? message : null);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[surface] }]}>
-      <Icon name={icon} color={text} />
+      <View style={[styles.icon, { height: TYPE_SCALE.secondary.lineHeight * textScale }]}>
+        <Icon name={icon} color={text} />
+      </View>
       <AppText variant="secondary" style={styles.message}>
         {message}
       </AppText>
@@ -38,5 +41,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADIUS.control,
   },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 });

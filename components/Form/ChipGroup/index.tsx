@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Buttons/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/context/ThemeContext';
+import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 
 export interface ChipGroupProps<Value> {
   /** Spoken by a screen reader. */
@@ -11,14 +11,16 @@ export interface ChipGroupProps<Value> {
   options: { value: Value; label: string }[];
   selectedValue: Value;
   onSelect(value: NoInfer<Value>): void;
-  /** Keeps the chips on one line that scrolls to the screen's edges, in place of wrapping. */
+  /** On a phone, keeps the chips on one line that scrolls to the screen's edges. */
   isScrollable?: boolean;
 }
 
 /** A choice of one from a few short options. */
 export function ChipGroup<Value extends string | number>(props: ChipGroupProps<Value>) {
-  const { label, options, selectedValue, onSelect, isScrollable } = props;
+  const { label, options, selectedValue, onSelect } = props;
   const styles = useStyles();
+  const { isTablet } = useTheme();
+  const isScrollable = props.isScrollable && !isTablet;
 
   const chips = (
     <View
@@ -37,7 +39,11 @@ export function ChipGroup<Value extends string | number>(props: ChipGroupProps<V
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <AppText variant="secondaryStrong" color={isSelected ? 'onPrimary' : 'primary'}>
+              <AppText
+                variant="secondaryStrong"
+                color={isSelected ? 'onPrimary' : 'primary'}
+                maxScale={1.5}
+              >
                 {option.label}
               </AppText>
             </View>

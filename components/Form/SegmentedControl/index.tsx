@@ -52,7 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: 'transparent',

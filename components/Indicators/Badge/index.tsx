@@ -18,7 +18,7 @@ export function Badge({ label, tone = 'primary', icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[surface] }]}>
       {icon && <Icon name={icon} size={13} color={text} />}
-      <AppText variant="label" color={text} style={styles.label}>
+      <AppText variant="label" color={text} maxScale={1.5} style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -17,7 +17,7 @@ export function ScreenFooter({ primary, secondary }: ScreenFooterProps) {
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
       <View style={styles.buttons}>
-        {secondary}
+        {secondary && <View style={styles.secondary}>{secondary}</View>}
         <View style={styles.primary}>{primary}</View>
       </View>
     </View>
@@ -37,9 +37,11 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
+    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
-  primary: { flexGrow: 1, flexBasis: 130 },
+  // The secondary button grows visibly only when it has wrapped onto a line of its own.
+  secondary: { flexGrow: 1 },
+  primary: { flexGrow: 100, flexBasis: 130 },
 }));

@@ -44,7 +44,14 @@ export function ExplanationCard(props: ExplanationCardProps) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <Icon name={icon} color={verdictColor} />
-        <AppText variant="heading" color={verdictColor} style={styles.verdict}>
+        <AppText
+          role="heading"
+          aria-level={3}
+          variant="heading"
+          maxScale={1.4}
+          color={verdictColor}
+          style={styles.verdict}
+        >
           {verdict}
         </AppText>
         <SpeakerButton readAloud={readAloud} subject="explanation" />
@@ -98,10 +105,14 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     marginRight: -SPACING.sm,
   },
-  verdict: { flex: 1 },
+  verdict: { flex: 1, marginVertical: SPACING.sm },
   note: { gap: 2, marginTop: SPACING.md },
   source: { marginTop: SPACING.sm },
   links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.lg,
     marginTop: SPACING.md,
     paddingTop: SPACING.xs,
     borderTopWidth: 1,

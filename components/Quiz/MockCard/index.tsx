@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { ActionButton } from '@/components/Buttons/ActionButton';
 import { Card } from '@/components/Layout/Card';
 import { SPACING } from '@/constants/layout';
+import { useTheme } from '@/context/ThemeContext';
 
 export interface MockCardProps {
   title: string;
@@ -16,6 +17,7 @@ export interface MockCardProps {
 }
 
 export function MockCard({ title, detail, badge, buttonLabel, isLocked, onPress }: MockCardProps) {
+  const { isStacked } = useTheme();
   return (
     <Card>
       <View style={styles.header}>
@@ -25,7 +27,7 @@ export function MockCard({ title, detail, badge, buttonLabel, isLocked, onPress 
         {badge}
       </View>
       <AppText variant="secondary" color="textMuted">
-        {detail}
+        {isStacked ? detail.replaceAll(' · ', '\n') : detail}
       </AppText>
       <ActionButton
         label={buttonLabel}

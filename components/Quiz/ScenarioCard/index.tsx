@@ -25,7 +25,13 @@ export function ScenarioCard(props: ScenarioCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          maxScale={1.6}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <SpeakerButton readAloud={readAloud} subject="scenario" />
