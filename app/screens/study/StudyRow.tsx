@@ -16,7 +16,8 @@ export function StudyRow() {
     <ListRow
       icon="book-open"
       title="Study"
-      subtitle={nextItem ? `Next: ${nextItem.title} · ${progress}` : progress}
+      titleNote={progress}
+      subtitle={nextItem ? `Next: ${nextItem.title}` : 'Read any topic again'}
       onPress={() => navigation.navigate('Study')}
     />
   );

@@ -13,6 +13,8 @@ import { useTheme } from '@/context/ThemeContext';
 
 export interface ListRowProps {
   title: string;
+  /** A short muted note at the end of the title's line. */
+  titleNote?: string;
   subtitle?: string;
   icon?: IconName;
   iconTone?: Tone;
@@ -42,6 +44,11 @@ export function ListRow(props: ListRowProps) {
           <AppText variant="rowTitle" numberOfLines={props.titleLineLimit} style={styles.title}>
             {title}
           </AppText>
+          {props.titleNote !== undefined && (
+            <AppText variant="secondary" color="textMuted" maxScale={1.4} tabular>
+              {props.titleNote}
+            </AppText>
+          )}
           {percentage !== null && (
             <AppText variant="rowTitle" color={TONE_COLORS[tone].text} tabular>
               {percentage}%
