@@ -3,10 +3,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Buttons/Touchable';
 import { Icon } from '@/components/Icon';
+import { useColumnWidth } from '@/components/Layout/useColumnWidth';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
-import { createThemedStyles, useTheme } from '@/context/ThemeContext';
+import { createThemedStyles } from '@/context/ThemeContext';
 import { isAnswered } from '@/domain/attempts/attempt';
 import type { IndexedAnswer } from '@/domain/attempts/results';
+
+const MAX_COLUMN_COUNT = 10;
+const MIN_COLUMN_WIDTH = 48;
 
 export interface AnswerGridProps {
   answers: IndexedAnswer[];
@@ -16,9 +20,9 @@ export interface AnswerGridProps {
 
 export function AnswerGrid({ answers, currentIndex, onSelect }: AnswerGridProps) {
   const styles = useStyles();
-  const { isTablet } = useTheme();
+  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.floor(useColumnWidth() / MIN_COLUMN_WIDTH));
   // Under 100, because Yoga's rounding can make a full row too wide and wrap its last cell.
-  const width = `${99.99 / (isTablet ? 10 : 6)}%` as const;
+  const width = `${99.99 / columnCount}%` as const;
 
   return (
     <View style={styles.grid}>

@@ -88,7 +88,7 @@ export function Sheet({ title, header, onClose, footer, pageKey, children }: She
               <View style={styles.handle} />
               <View style={styles.header}>
                 {header ?? (
-                  <AppText role="heading" variant="question" style={styles.title}>
+                  <AppText role="heading" variant="question" maxScale={1.4} style={styles.title}>
                     {title}
                   </AppText>
                 )}
