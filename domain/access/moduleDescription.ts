@@ -17,7 +17,7 @@ export function describeModule(moduleId: ModuleId, content: ContentIndex): Modul
     return {
       name: 'Module 1',
       title: 'Theory and hazard perception',
-      summary: `${theoryCount} theory questions, ${clipCount} hazard clips`,
+      summary: `${theoryCount} questions, ${clipCount} hazard clips`,
       contents: [
         `All ${theoryCount} questions in ${content.banks.length} topics`,
         `Unlimited ${THEORY_MOCK.questionCount}-question mock tests`,

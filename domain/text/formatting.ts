@@ -21,3 +21,8 @@ export function formatDuration(durationMs: number): string {
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
+
+/** "3 of the 7", or "all 7" when `count` equals `totalCount`. */
+export function formatShare(count: number, totalCount: number): string {
+  return count === totalCount ? `all ${totalCount}` : `${count} of the ${totalCount}`;
+}

@@ -1,4 +1,5 @@
 import { Notice } from '@/components/Feedback/Notice';
+import { formatShare } from '@/domain/text/formatting';
 import { useProgressQuery } from '@/hooks/data/useProgressQuery';
 
 export interface SeenCasesNoticeProps {
@@ -16,11 +17,9 @@ export function SeenCasesNotice({ caseIds, startedAt }: SeenCasesNoticeProps) {
 
   const hasStarted = startedAt !== undefined;
   const opening = hasStarted ? "Before this mock you'd seen" : "You've already seen";
-  const seenCases =
-    seenCount === caseIds.length ? `all ${seenCount}` : `${seenCount} of these ${caseIds.length}`;
   const message =
     seenCount === 0
       ? `All ${caseIds.length} cases ${hasStarted ? 'were' : 'are'} new to you.`
-      : `${opening} ${seenCases} cases, so the real test may feel harder.`;
+      : `${opening} ${formatShare(seenCount, caseIds.length)} cases, so the real test may feel harder.`;
   return <Notice icon="eye" message={message} />;
 }

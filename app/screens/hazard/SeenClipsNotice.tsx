@@ -1,4 +1,5 @@
 import { Notice } from '@/components/Feedback/Notice';
+import { formatShare } from '@/domain/text/formatting';
 import { useProgressQuery } from '@/hooks/data/useProgressQuery';
 import { loadSeenClipCount } from '@/services/hazard/loadHazardAttempt';
 
@@ -23,11 +24,11 @@ export function SeenClipsNotice({ clipIds, startedAt }: SeenClipsNoticeProps) {
 function describeBeforeStart(seenCount: number, clipCount: number): string {
   return seenCount === 0
     ? 'Every clip will be new to you.'
-    : `You've already seen ${seenCount} of the ${clipCount} clips this mock draws from, so the real test may feel harder.`;
+    : `You've already seen ${formatShare(seenCount, clipCount)} clips this mock draws from, so the real test may feel harder.`;
 }
 
 function describeAfterStart(seenCount: number, clipCount: number): string {
   return seenCount === 0
     ? `Before this mock you hadn't seen any of its ${clipCount} clips.`
-    : `Before this mock you'd seen ${seenCount} of its ${clipCount} clips, so the real test may feel harder.`;
+    : `Before this mock you'd seen ${formatShare(seenCount, clipCount)} clips, so the real test may feel harder.`;
 }
