@@ -60,8 +60,8 @@ export function createAttemptRepository(database: ProgressDatabase) {
       });
     },
 
-    /** Saves a running attempt's index and time, and the answer at `answerIndex`. */
-    saveQuizProgress(attempt: Attempt, answerIndex: number, now: number): Promise<void> {
+    /** Saves a running attempt's index and time, and the answer at `answerIndex` unless null. */
+    saveQuizProgress(attempt: Attempt, answerIndex: number | null, now: number): Promise<void> {
       return database.write(async (transaction) => {
         const updatedRows = await transaction.getAll(
           `UPDATE attempts
@@ -69,11 +69,11 @@ export function createAttemptRepository(database: ProgressDatabase) {
            WHERE id = ? AND ${IS_RUNNING} RETURNING id`,
           [attempt.currentIndex, attempt.activeMs, now, attempt.id],
         );
-        const answer = attempt.answers[answerIndex];
-        if (updatedRows.length === 0 || !answer) {
-          throw new Error(`Attempt ${attempt.id} is not running, or has no answer ${answerIndex}`);
-        }
+        if (updatedRows.length === 0) throw new Error(`Attempt ${attempt.id} is not running`);
+        if (answerIndex === null) return;
 
+        const answer = attempt.answers[answerIndex];
+        if (!answer) throw new Error(`Attempt ${attempt.id} has no answer ${answerIndex}`);
         await transaction.run(
           `UPDATE answers SET chosen_index = ?, correct = ?, flagged = ?, answered_at = ?, is_counted = ?
            WHERE attempt_id = ? AND position = ?`,

@@ -110,3 +110,17 @@ test('time spent leaves out a long pause', async () => {
   await quiz.submit();
   expect(quiz.getAttempt().activeMs).toBeLessThan(11 * 60_000);
 });
+
+test('an answer that arrives after the submission is not reported as a failed write', async () => {
+  const mock = await open(MOCK);
+  await Promise.all([mock.submit(), mock.answer(true)]);
+  expect(mock.saveErrors.count).toBe(0);
+  expect(mock.getAttempt()).toMatchObject({ state: 'submitted', score: 0 });
+});
+
+test('moving on in an earlier screen keeps an answer given in a later one', async () => {
+  const earlierQuiz = await open(FREE_TOPIC);
+  await (await open(FREE_TOPIC)).answer(true);
+  await earlierQuiz.moveBy(1);
+  expect(await getAnsweredCount()).toBe(1);
+});

@@ -43,15 +43,17 @@ export function createQuizController(options: QuizControllerOptions) {
 
   async function handleSaveError(): Promise<void> {
     const storedAttempt = await attempts.getAttempt(attempt.id).catch(() => savedAttempt);
-    // The attempt is gone where another device has reset progress.
-    onSaveError(storedAttempt ? 'writeFailed' : 'attemptReset');
+    // The attempt is gone where another device has reset progress. One that has finished refuses
+    // a late action, which is not a failure of storage.
+    if (!storedAttempt) onSaveError('attemptReset');
+    else if (storedAttempt.state === 'inProgress') onSaveError('writeFailed');
     publish(storedAttempt ?? abandonAttempt(savedAttempt, clock.getNow()));
   }
 
   async function applyChange(changed: Attempt): Promise<void> {
     if (changed === attempt || attempt.state !== 'inProgress') return;
 
-    const answerIndex = attempt.currentIndex;
+    const answerIndex = changed.answers === attempt.answers ? null : attempt.currentIndex;
     const timed = { ...changed, activeMs: changed.activeMs + takeActiveMs() };
     publish(timed);
     try {
