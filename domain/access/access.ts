@@ -1,3 +1,4 @@
+import type { Attempt } from '../attempts/attempt';
 import type { ContentIndex } from '../content/contentIndex';
 import type { QuestionRef } from '../content/question';
 
@@ -45,13 +46,35 @@ export function getFreeMocksLeft(access: AccessState): number {
   return Math.max(0, FREE_MOCK_COUNT - access.theoryMockStarts);
 }
 
-export function isQuestionAccessible(
+export function getQuestionMissingModule(
   { bankId, caseId }: Pick<QuestionRef, 'bankId' | 'caseId'>,
   access: AccessState,
   content: ContentIndex,
-): boolean {
+): ModuleId | null {
   const target: AccessTarget = bankId
     ? { kind: 'topic', refId: bankId }
     : { kind: 'caseStudy', refId: caseId ?? '' };
-  return getMissingModule(target, access, content) === null;
+  return getMissingModule(target, access, content);
+}
+
+export function isQuestionAccessible(
+  question: Pick<QuestionRef, 'bankId' | 'caseId'>,
+  access: AccessState,
+  content: ContentIndex,
+): boolean {
+  return getQuestionMissingModule(question, access, content) === null;
+}
+
+/**
+ * A refund can lock a quiz that is still running. A finished one, a theory mock that has started
+ * and the practice of mistakes are always open.
+ */
+export function getQuizMissingModule(
+  { kind, state, answers }: Attempt,
+  access: AccessState,
+  content: ContentIndex,
+): ModuleId | null {
+  if (state !== 'inProgress' || kind === 'theoryMock' || kind === 'mistakes') return null;
+  const lockedAnswer = answers.find((answer) => !isQuestionAccessible(answer, access, content));
+  return lockedAnswer ? getQuestionMissingModule(lockedAnswer, access, content) : null;
 }

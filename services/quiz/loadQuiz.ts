@@ -1,3 +1,4 @@
+import { getQuizMissingModule, type ModuleId } from '@/domain/access/access';
 import { isQuizKind, type Attempt } from '@/domain/attempts/attempt';
 import { indexById } from '@/domain/content/contentIndex';
 import type { Question } from '@/domain/content/question';
@@ -10,6 +11,8 @@ export interface Quiz {
   /** Lacks any question that has been removed since the attempt. */
   questionsById: Map<string, Question>;
   scenariosByCaseId: Record<string, string>;
+  /** The module that must be bought to resume the attempt, or null where it is open. */
+  missingModuleId: ModuleId | null;
 }
 
 /** Returns null for an unknown id, and for an attempt that another device is running. */
@@ -25,9 +28,15 @@ export async function loadQuiz(
 
   const { contentRepository } = storage;
   const caseIds = new Set(attempt.answers.flatMap((answer) => answer.caseId ?? []));
-  const [questions, scenariosByCaseId] = await Promise.all([
+  const [questions, scenariosByCaseId, access] = await Promise.all([
     contentRepository.getQuestions(attempt.answers.map((answer) => answer.questionId)),
     contentRepository.getScenarios([...caseIds]),
+    storage.access.getState(),
   ]);
-  return { attempt, questionsById: indexById(questions), scenariosByCaseId };
+  return {
+    attempt,
+    questionsById: indexById(questions),
+    scenariosByCaseId,
+    missingModuleId: getQuizMissingModule(attempt, access, storage.content),
+  };
 }

@@ -11,10 +11,12 @@ import { describeModule } from '@/domain/access/moduleDescription';
 export interface LockedScreenProps {
   title: string;
   moduleId: ModuleId;
+  /** For a screen that checks access once, when it loads. */
+  onUnlocked?(): void;
 }
 
 /** Shown in place of a locked screen that a link has opened directly. */
-export function LockedScreen({ title, moduleId }: LockedScreenProps) {
+export function LockedScreen({ title, moduleId, onUnlocked }: LockedScreenProps) {
   const openPurchaseSheet = useOpenPurchaseSheet();
   const { name, summary } = describeModule(moduleId, useContent());
   return (
@@ -22,7 +24,10 @@ export function LockedScreen({ title, moduleId }: LockedScreenProps) {
       <ScreenHeader title={title} />
       <ScreenBody>
         <EmptyState icon="lock" title={`This is part of ${name}`} message={summary}>
-          <ActionButton label={`Unlock ${name}`} onPress={() => openPurchaseSheet(moduleId)} />
+          <ActionButton
+            label={`Unlock ${name}`}
+            onPress={() => openPurchaseSheet(moduleId, onUnlocked)}
+          />
         </EmptyState>
       </ScreenBody>
     </Screen>

@@ -6,7 +6,7 @@ import { Screen } from '@/components/Layout/Screen';
 import { ScreenFooter } from '@/components/Layout/ScreenFooter';
 import { ScreenHeader } from '@/components/Layout/ScreenHeader';
 import { useContent } from '@/context/StorageContext';
-import { isQuestionAccessible } from '@/domain/access/access';
+import { getQuestionMissingModule } from '@/domain/access/access';
 import { getGroupTitle } from '@/domain/content/contentIndex';
 import { useAccess } from '@/hooks/data/useAccess';
 import { useContentQuery } from '@/hooks/data/useContentQuery';
@@ -32,9 +32,8 @@ export function SearchQuestionScreen({ route, navigation }: ScreenProps<'SearchQ
   if (!query.data) return <PendingScreen query={query} />;
 
   const { question, scenario } = query.data;
-  if (!isQuestionAccessible(question, access, content)) {
-    return <LockedScreen title="Question" moduleId={question.bankId ? 1 : 2} />;
-  }
+  const missingModuleId = getQuestionMissingModule(question, access, content);
+  if (missingModuleId) return <LockedScreen title="Question" moduleId={missingModuleId} />;
 
   // Held by id, because a link to another question reuses this screen.
   const chosenIndex = chosenIndexes[questionId] ?? null;
