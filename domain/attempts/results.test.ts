@@ -1,6 +1,6 @@
 import { buildAttempt, buildQuestions } from '@/dev/testing/builders';
 
-import { filterAnswers, getGroupScores } from './results';
+import { filterAnswers, getGroupScores, parseAnswerFilter } from './results';
 
 const questions = [
   ...buildQuestions(2, { bankId: 'doors' }),
@@ -20,4 +20,12 @@ test('scores each bank weakest first, with unanswered questions as wrong', () =>
     { bankId: 'brakes', correctCount: 1, questionCount: 3, percentage: 33 },
     { bankId: 'doors', correctCount: 2, questionCount: 2, percentage: 100 },
   ]);
+});
+
+test.each([
+  ['wrong', 'wrong'],
+  ['right', 'all'],
+  ['constructor', 'all'],
+])('parses the filter "%s" of a link as %s', (text, expected) => {
+  expect(parseAnswerFilter(text)).toBe(expected);
 });

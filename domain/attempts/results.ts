@@ -10,6 +10,11 @@ const ANSWER_PREDICATES: Record<AnswerFilter, (answer: Answer) => boolean> = {
   unanswered: (answer) => !isAnswered(answer),
 };
 
+/** Returns `all` where `text`, which comes from a link, names no filter. */
+export function parseAnswerFilter(text: string): AnswerFilter {
+  return Object.keys(ANSWER_PREDICATES).includes(text) ? (text as AnswerFilter) : 'all';
+}
+
 export interface IndexedAnswer extends Answer {
   /** Index in the attempt. */
   index: number;

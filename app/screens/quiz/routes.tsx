@@ -1,5 +1,5 @@
 import { Stack, type ScreenPaths } from '@/app/navigation/stack';
-import type { AnswerFilter } from '@/domain/attempts/results';
+import { parseAnswerFilter, type AnswerFilter } from '@/domain/attempts/results';
 
 import { PastMocksScreen } from './PastMocksScreen';
 import { QuizScreen } from './QuizScreen';
@@ -23,7 +23,10 @@ export const quizPaths: ScreenPaths = {
   Quiz: 'quiz/:attemptId',
   Result: 'results/:attemptId',
   ReviewList: 'results/:attemptId/review',
-  ReviewQuestion: 'results/:attemptId/review/:questionId',
+  ReviewQuestion: {
+    path: 'results/:attemptId/review/:questionId',
+    parse: { filter: parseAnswerFilter },
+  },
 };
 
 export const quizScreens = (
