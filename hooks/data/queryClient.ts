@@ -4,7 +4,7 @@ import type { LaunchState } from '@/services/launch';
 
 /** The first element of the key of every query that a write to progress makes stale. */
 export const PROGRESS_KEY = 'progress';
-export const ACCESS_QUERY_KEY = [PROGRESS_KEY, 'access'];
+const ACCESS_QUERY_KEY = [PROGRESS_KEY, 'access'];
 
 export function createQueryClient({ storage, access }: LaunchState): QueryClient {
   const queryClient = new QueryClient({
@@ -21,6 +21,9 @@ export function createQueryClient({ storage, access }: LaunchState): QueryClient
   return queryClient;
 }
 
-export function invalidateProgress(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: [PROGRESS_KEY] });
+export async function invalidateProgress(queryClient: QueryClient): Promise<void> {
+  const filters = { queryKey: [PROGRESS_KEY] };
+  // Invalidation alone lets a first load finish, and then treats its outdated result as fresh.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
 }
