@@ -56,10 +56,10 @@ export async function createPurchaseDevice(server = createFakePurchaseServer()) 
       };
     },
 
-    signIn(userId: string, { mergesDeviceData = true } = {}): Promise<void> {
+    signIn(userId: string, { mergesDeviceData = true, isRenewal = false } = {}): Promise<void> {
       const account = { userId, email: `${userId}@example.com` };
       session = { status: 'signedIn', account, token: userId };
-      return billing.handleSessionEvent({ type: 'signedIn', account, mergesDeviceData });
+      return billing.handleSessionEvent({ type: 'signedIn', account, mergesDeviceData, isRenewal });
     },
 
     signOut(reason: 'requested' | 'accountDeleted' = 'requested'): Promise<void> {

@@ -19,6 +19,8 @@ export interface Order {
   isLinked: boolean;
   /** The account that the learner agreed to add the order to, until the server has linked it. */
   linkUserId?: string;
+  /** The account that the learner chose not to add the order to, at the latest sign-in. */
+  declinedUserId?: string;
 }
 
 /** Whether the server may have a payment or a refund to report for `order`. */

@@ -55,6 +55,17 @@ test('signs in for this run when the token cannot be saved', async () => {
   expect(await countAccountAnswers(firstAccount)).toBe(1);
 });
 
+test('only a sign-in to the account whose token was refused is a renewal', async () => {
+  const listener = jest.fn();
+  getSession().subscribe((event) => event.type === 'signedIn' && listener(event.isRenewal));
+  const { tokenStore } = device.services;
+  for (const credentials of [firstAccount, firstAccount, secondAccount]) {
+    await device.signIn(credentials);
+    tokenStore.reportRefusal(tokenStore.getToken() ?? '');
+  }
+  expect(listener.mock.calls).toEqual([[false], [true], [false]]);
+});
+
 describe('with two answers synced and a third waiting', () => {
   beforeEach(async () => {
     await device.signIn(firstAccount);

@@ -18,8 +18,14 @@ export type SessionState =
   | { status: 'expired'; account: Account };
 
 export type SessionEvent =
-  /** `mergesDeviceData` is false where the learner chose not to add this device's data. */
-  | { type: 'signedIn'; account: Account; mergesDeviceData: boolean }
+  | {
+      type: 'signedIn';
+      account: Account;
+      /** False where the learner chose not to add this device's data. */
+      mergesDeviceData: boolean;
+      /** True where `account` replaces its expired session, which asks the learner nothing. */
+      isRenewal: boolean;
+    }
   | { type: 'signedOut'; reason: 'requested' | 'expired' | 'accountDeleted' };
 
 export async function openSessionService(
@@ -93,9 +99,13 @@ export async function openSessionService(
 
       const { token } = session;
       const account = { userId: session.account.userId, email: session.account.email };
+      const isRenewal = state.status === 'expired' && state.account.userId === account.userId;
       await database.write((transaction) => attachAccount(transaction, account, choice));
       await tokenStore.saveToken({ userId: account.userId, token });
-      setState({ status: 'signedIn', account, token }, { type: 'signedIn', account, ...choice });
+      setState(
+        { status: 'signedIn', account, token },
+        { type: 'signedIn', account, isRenewal, ...choice },
+      );
     },
 
     /** Drops a session that the server granted and the learner did not start. */

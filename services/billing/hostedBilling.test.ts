@@ -152,6 +152,30 @@ describe('with an account', () => {
     expect(order.userId).toBeNull();
   });
 
+  test('renewing an expired session does not link an order that the learner declined', async () => {
+    const order = await payForModule(device);
+    await device.signIn('amira', { mergesDeviceData: false });
+    await device.signIn('amira', { isRenewal: true });
+    await device.recheckPurchases();
+    expect(order.userId).toBeNull();
+  });
+
+  test('a learner who declined an order can add it at a later sign-in', async () => {
+    const order = await payForModule(device);
+    await device.signIn('amira', { mergesDeviceData: false });
+    await device.signOut();
+    await device.signIn('amira');
+    await device.recheckPurchases();
+    expect(order.userId).toBe('amira');
+  });
+
+  test('renewing an expired session links an order that was paid in the meantime', async () => {
+    const order = await payForModule(device);
+    await device.signIn('amira', { isRenewal: true });
+    await device.recheckPurchases();
+    expect(order.userId).toBe('amira');
+  });
+
   test("one learner's consent does not link an order to the next learner", async () => {
     const order = await payForModule(device);
     await device.signIn('amira');

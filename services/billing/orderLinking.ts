@@ -6,7 +6,11 @@ import type { SessionEvent } from '../account/sessionService';
 
 export function applySessionEvent(order: Order, event: SessionEvent): Order {
   if (event.type === 'signedIn') {
-    return { ...order, linkUserId: event.mergesDeviceData ? event.account.userId : undefined };
+    const { userId } = event.account;
+    const wasDeclined = event.isRenewal && order.declinedUserId === userId;
+    return event.mergesDeviceData && !wasDeclined
+      ? { ...order, linkUserId: userId, declinedUserId: undefined }
+      : { ...order, linkUserId: undefined, declinedUserId: userId };
   }
   // The server unlinks the orders of a deleted account.
   return event.reason === 'accountDeleted' ? { ...order, isLinked: false } : order;
