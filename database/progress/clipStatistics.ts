@@ -2,17 +2,18 @@ import type { ClipHistory } from '@/domain/hazard/clipScores';
 
 import type { ProgressDatabase } from './progressDatabase';
 
-/** Counts submitted attempts only, so a running mock's scores stay hidden. */
+/** Selects submitted attempts only, so a running mock's scores stay hidden. */
+export const SCORED_CLIPS_SQL = `
+  SELECT clip_id, clip_results.score, watched_at
+  FROM attempts JOIN clip_results ON attempt_id = id
+  WHERE kind IN ('hazard', 'hazardMock') AND state = 'submitted' AND deleted_at IS NULL
+    AND watched_at IS NOT NULL`;
+
 export async function selectClipHistories(
   database: ProgressDatabase,
 ): Promise<Map<string, ClipHistory>> {
   const rows = await database.getAll<ClipHistory & { clipId: string }>(
-    `WITH scored AS (
-       SELECT clip_id, clip_results.score, watched_at
-       FROM attempts JOIN clip_results ON attempt_id = id
-       WHERE kind IN ('hazard', 'hazardMock') AND state = 'submitted' AND deleted_at IS NULL
-         AND watched_at IS NOT NULL
-     ),
+    `WITH scored AS (${SCORED_CLIPS_SQL}),
      -- SQLite takes a bare column from the row that holds the MIN.
      earliest AS (SELECT clip_id, score, MIN(watched_at) FROM scored GROUP BY clip_id),
      totals AS (

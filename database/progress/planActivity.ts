@@ -1,6 +1,7 @@
 import { getCalendarDay, getDayStart, type CalendarDay } from '@/domain/calendar/calendarDay';
 import type { ClipActivity, MockActivity, MockKind } from '@/domain/plan/planTypes';
 
+import { SCORED_CLIPS_SQL } from './clipStatistics';
 import type { ProgressDatabase } from './progressDatabase';
 
 export async function selectReadDays(
@@ -27,7 +28,7 @@ export async function selectClipActivity(
   const rows = await database.getAll<ClipRow>(
     `SELECT clip_id AS clipId, MAX(score) FILTER (WHERE watched_at < ?) AS earlierBestScore,
        MAX(watched_at) AS lastWatchedAt
-     FROM clip_results WHERE watched_at IS NOT NULL GROUP BY clip_id`,
+     FROM (${SCORED_CLIPS_SQL}) GROUP BY clip_id`,
     [dayStart],
   );
   return new Map(

@@ -1,5 +1,6 @@
 import { createTestDevice, type TestDevice } from '@/dev/testing/testDevice';
 import { unlockModules } from '@/dev/unlockModules';
+import { getCalendarDay } from '@/domain/calendar/calendarDay';
 
 import { loadClipScores } from './loadClipScores';
 import { loadClipReview, loadHazardMock, loadSeenClipCount } from './loadHazardAttempt';
@@ -10,6 +11,7 @@ import {
   savePracticeClip,
   startHazardMock,
 } from './saveHazardAttempt';
+import { loadPlanProgress } from '../plan/planProgress';
 import type { AppStorage } from '../storage/appStorage';
 
 let device: TestDevice;
@@ -123,4 +125,10 @@ describe('a mock', () => {
     expect(await loadSeenClipCount(storage, clipIds)).toBe(2);
     expect((await loadHazardOverview(storage)).historiesByClipId.size).toBe(0);
   });
+});
+
+test('the daily plan leaves out the scores of a mock that is not submitted', async () => {
+  await watchMockClips(await startMock(), 2);
+  const { clips } = await loadPlanProgress(storage, getCalendarDay(device.clock.getNow()) + 1);
+  expect(clips.size).toBe(0);
 });
