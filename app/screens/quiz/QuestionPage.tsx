@@ -20,6 +20,8 @@ import { Scenario } from './Scenario';
 
 /** Scrolling to an explanation leaves this much of the options in view above it. */
 const OPTIONS_KEPT_IN_VIEW = 140;
+/** The links that end an explanation may stay out of view, so that more of the question shows. */
+const EXPLANATION_LINKS_HEIGHT = 52;
 const EXPLANATION_ENTRANCE = FadeInDown.duration(MOTION_DURATION_MS);
 
 export interface QuestionPageProps {
@@ -59,7 +61,8 @@ export function QuestionPage(props: QuestionPageProps) {
   function scrollToExplanation({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (!hasJustAnsweredRef.current) return;
     hasJustAnsweredRef.current = false;
-    const endOffset = layout.y + layout.height + SPACING.lg - viewportHeightRef.current;
+    const endOffset =
+      layout.y + layout.height - EXPLANATION_LINKS_HEIGHT - viewportHeightRef.current;
     const y = Math.min(endOffset, layout.y - OPTIONS_KEPT_IN_VIEW);
     if (y > 0) scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }

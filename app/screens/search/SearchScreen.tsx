@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { QueryStatus } from '@/components/Feedback/QueryStatus';
+import { useAnnouncement } from '@/components/Feedback/useAnnouncement';
 import { ChipGroup } from '@/components/Form/ChipGroup';
 import { SearchField } from '@/components/Form/SearchField';
 import { PinnedBar } from '@/components/Layout/PinnedBar';
@@ -15,6 +16,7 @@ import {
   type SearchFilter,
 } from '@/domain/search/searchResults';
 import { getSearchTerms } from '@/domain/search/searchTerms';
+import { formatCount } from '@/domain/text/formatting';
 import { useSearchResults } from '@/hooks/data/useSearchResults';
 
 import { SearchResultRow } from './SearchResultRow';
@@ -32,6 +34,7 @@ export function SearchScreen() {
   const [selectedFilter, setSelectedFilter] = useState<SearchFilter>('all');
   const query = useSearchResults(getSearchTerms(searchQuery));
   const { terms, results } = query.data ?? { terms: [], results: [] };
+  useAnnouncement(terms.length > 0 ? formatCount(results.length, 'result') : null);
 
   const filterOptions = SEARCH_FILTERS.flatMap((value) => {
     const resultCount = filterSearchResults(results, value).length;

@@ -34,9 +34,9 @@ const styles = StyleSheet.create({
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: SPACING.xs,
+    alignItems: 'flex-start',
   },
-  titles: { flex: 1 },
+  // The title keeps its position from tab to tab, with or without a subtitle.
+  titles: { flex: 1, paddingTop: SPACING.xs + 1 },
   trailing: { flexDirection: 'row', marginRight: -SPACING.sm },
 });

@@ -62,7 +62,7 @@ function addParagraphGap(sentence: string): string {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: SPACING.xs },
+  card: { gap: SPACING.xs, paddingTop: SPACING.xs },
   header: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
