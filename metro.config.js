@@ -10,4 +10,9 @@ const otherPackagePatterns = ['server', 'media'].map(
 );
 config.resolver.blockList = [config.resolver.blockList, otherPackagePatterns].flat();
 
+// A module is evaluated on first use, not at launch. Routes give `getComponent` for the same reason.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -7,6 +7,7 @@ const appConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.blockList = appConfig.resolver.blockList;
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 // expo-sqlite runs as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
 

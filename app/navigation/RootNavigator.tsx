@@ -54,7 +54,7 @@ export function RootNavigator({ onReady, children }: RootNavigatorProps) {
             orientation: getScreenOrientation('portrait_up'),
           })}
         >
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
           {quizScreens}
           {caseScreens}
           {hazardScreens}
@@ -67,7 +67,7 @@ export function RootNavigator({ onReady, children }: RootNavigatorProps) {
           {accountScreens}
           {purchaseScreens}
           {settingsScreens}
-          <Stack.Screen name="NotFound" component={NotFoundScreen} />
+          <Stack.Screen name="NotFound" getComponent={() => NotFoundScreen} />
         </Stack.Navigator>
         {children}
       </PurchaseSheetProvider>

@@ -16,11 +16,11 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tabs.Screen name="Home" component={HomeTab} />
-      <Tabs.Screen name="Theory" component={TheoryTab} />
-      <Tabs.Screen name="Hazard" component={HazardTab} />
-      <Tabs.Screen name="CaseStudies" component={CaseStudiesTab} />
-      <Tabs.Screen name="More" component={MoreTab} />
+      <Tabs.Screen name="Home" getComponent={() => HomeTab} />
+      <Tabs.Screen name="Theory" getComponent={() => TheoryTab} />
+      <Tabs.Screen name="Hazard" getComponent={() => HazardTab} />
+      <Tabs.Screen name="CaseStudies" getComponent={() => CaseStudiesTab} />
+      <Tabs.Screen name="More" getComponent={() => MoreTab} />
     </Tabs.Navigator>
   );
 }

@@ -25,11 +25,11 @@ export const accountPaths: ScreenPaths = {
 
 export const accountScreens = (
   <>
-    <Stack.Screen name="Account" component={AccountScreen} />
-    <Stack.Screen name="SignIn" component={SignInScreen} />
-    <Stack.Screen name="SignUp" component={SignUpScreen} />
-    <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+    <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <Stack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+    <Stack.Screen name="ForgotPassword" getComponent={() => ForgotPasswordScreen} />
+    <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
+    <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
   </>
 );

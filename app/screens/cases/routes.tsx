@@ -15,7 +15,7 @@ export const casePaths: ScreenPaths = {
 
 export const caseScreens = (
   <>
-    <Stack.Screen name="CaseStudy" component={CaseStudyScreen} />
-    <Stack.Screen name="CaseMock" component={CaseMockScreen} />
+    <Stack.Screen name="CaseStudy" getComponent={() => CaseStudyScreen} />
+    <Stack.Screen name="CaseMock" getComponent={() => CaseMockScreen} />
   </>
 );

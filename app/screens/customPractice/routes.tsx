@@ -11,5 +11,5 @@ export const customPracticePaths: ScreenPaths = {
 };
 
 export const customPracticeScreens = (
-  <Stack.Screen name="CustomPractice" component={CustomPracticeScreen} />
+  <Stack.Screen name="CustomPractice" getComponent={() => CustomPracticeScreen} />
 );

@@ -46,20 +46,20 @@ function getPlayerOptions(): NativeStackNavigationOptions {
 
 export const hazardScreens = (
   <>
-    <Stack.Screen name="HazardTutorial" component={HazardTutorialScreen} />
-    <Stack.Screen name="HazardPlayer" component={HazardPlayerScreen} options={getPlayerOptions} />
+    <Stack.Screen name="HazardTutorial" getComponent={() => HazardTutorialScreen} />
+    <Stack.Screen name="HazardPlayer" getComponent={() => HazardPlayerScreen} options={getPlayerOptions} />
     <Stack.Screen
       name="HazardResult"
-      component={HazardResultScreen}
+      getComponent={() => HazardResultScreen}
       // The full-width back swipe of iOS 26 would take drags from the timeline.
       options={{ fullScreenGestureEnabled: false }}
     />
-    <Stack.Screen name="HazardMockStart" component={HazardMockStartScreen} />
-    <Stack.Screen name="HazardPastMocks" component={HazardPastMocksScreen} />
-    <Stack.Screen name="HazardMock" component={HazardMockScreen} />
+    <Stack.Screen name="HazardMockStart" getComponent={() => HazardMockStartScreen} />
+    <Stack.Screen name="HazardPastMocks" getComponent={() => HazardPastMocksScreen} />
+    <Stack.Screen name="HazardMock" getComponent={() => HazardMockScreen} />
     <Stack.Screen
       name="HazardMockPlayer"
-      component={HazardMockPlayerScreen}
+      getComponent={() => HazardMockPlayerScreen}
       options={getPlayerOptions}
     />
   </>

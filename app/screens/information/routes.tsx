@@ -24,10 +24,10 @@ export const informationPaths: ScreenPaths = {
 
 export const informationScreens = (
   <>
-    <Stack.Screen name="UsefulInformation" component={UsefulInformationScreen} />
-    <Stack.Screen name="Checklist" component={ChecklistScreen} />
-    <Stack.Screen name="Guide" component={GuideScreen} />
-    <Stack.Screen name="Contact" component={ContactScreen} />
-    <Stack.Screen name="RoadSigns" component={RoadSignsScreen} />
+    <Stack.Screen name="UsefulInformation" getComponent={() => UsefulInformationScreen} />
+    <Stack.Screen name="Checklist" getComponent={() => ChecklistScreen} />
+    <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
+    <Stack.Screen name="Contact" getComponent={() => ContactScreen} />
+    <Stack.Screen name="RoadSigns" getComponent={() => RoadSignsScreen} />
   </>
 );

@@ -12,7 +12,7 @@ export const planPaths: ScreenPaths = { Plan: 'plan', TestDates: 'plan/dates' };
 
 export const planScreens = (
   <>
-    <Stack.Screen name="Plan" component={PlanScreen} />
-    <Stack.Screen name="TestDates" component={TestDatesScreen} />
+    <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+    <Stack.Screen name="TestDates" getComponent={() => TestDatesScreen} />
   </>
 );

@@ -8,4 +8,4 @@ export type ProgressParamList = {
 
 export const progressPaths: ScreenPaths = { Progress: 'progress' };
 
-export const progressScreens = <Stack.Screen name="Progress" component={ProgressScreen} />;
+export const progressScreens = <Stack.Screen name="Progress" getComponent={() => ProgressScreen} />;

@@ -11,5 +11,5 @@ export const purchasePaths: ScreenPaths = {
 };
 
 export const purchaseScreens = (
-  <Stack.Screen name="RestorePurchases" component={RestorePurchasesScreen} />
+  <Stack.Screen name="RestorePurchases" getComponent={() => RestorePurchasesScreen} />
 );

@@ -31,11 +31,11 @@ export const quizPaths: ScreenPaths = {
 
 export const quizScreens = (
   <>
-    <Stack.Screen name="TheoryMock" component={TheoryMockScreen} />
-    <Stack.Screen name="PastMocks" component={PastMocksScreen} />
-    <Stack.Screen name="Quiz" component={QuizScreen} getId={({ params }) => params.attemptId} />
-    <Stack.Screen name="Result" component={ResultScreen} />
-    <Stack.Screen name="ReviewList" component={ReviewListScreen} />
-    <Stack.Screen name="ReviewQuestion" component={ReviewQuestionScreen} />
+    <Stack.Screen name="TheoryMock" getComponent={() => TheoryMockScreen} />
+    <Stack.Screen name="PastMocks" getComponent={() => PastMocksScreen} />
+    <Stack.Screen name="Quiz" getComponent={() => QuizScreen} getId={({ params }) => params.attemptId} />
+    <Stack.Screen name="Result" getComponent={() => ResultScreen} />
+    <Stack.Screen name="ReviewList" getComponent={() => ReviewListScreen} />
+    <Stack.Screen name="ReviewQuestion" getComponent={() => ReviewQuestionScreen} />
   </>
 );

@@ -15,7 +15,7 @@ export const searchPaths: ScreenPaths = {
 
 export const searchScreens = (
   <>
-    <Stack.Screen name="Search" component={SearchScreen} />
-    <Stack.Screen name="SearchQuestion" component={SearchQuestionScreen} />
+    <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+    <Stack.Screen name="SearchQuestion" getComponent={() => SearchQuestionScreen} />
   </>
 );

@@ -15,7 +15,7 @@ export const settingsPaths: ScreenPaths = {
 
 export const settingsScreens = (
   <>
-    <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="About" component={AboutScreen} />
+    <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Stack.Screen name="About" getComponent={() => AboutScreen} />
   </>
 );

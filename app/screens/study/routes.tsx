@@ -15,7 +15,7 @@ export const studyPaths: ScreenPaths = {
 
 export const studyScreens = (
   <>
-    <Stack.Screen name="Study" component={StudyScreen} />
-    <Stack.Screen name="StudyTopic" component={StudyTopicScreen} />
+    <Stack.Screen name="Study" getComponent={() => StudyScreen} />
+    <Stack.Screen name="StudyTopic" getComponent={() => StudyTopicScreen} />
   </>
 );
