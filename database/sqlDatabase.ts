@@ -1,3 +1,5 @@
+import { createTaskQueue } from '@/domain/async/createTaskQueue';
+
 export type SqlValue = string | number | null;
 
 export interface SqlExecutor {
@@ -17,13 +19,7 @@ export interface SqlDatabase extends SqlExecutor {
  * queue an unrelated statement could join an open transaction and be rolled back with it.
  */
 export function createSqlDatabase(connection: SqlExecutor): SqlDatabase {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function commitOrRollBack<Result>(work: (transaction: SqlExecutor) => Promise<Result>) {
     await connection.execute('BEGIN');
@@ -39,9 +35,9 @@ export function createSqlDatabase(connection: SqlExecutor): SqlDatabase {
   }
 
   return {
-    execute: (sql) => enqueue(() => connection.execute(sql)),
-    run: (sql, parameters) => enqueue(() => connection.run(sql, parameters)),
-    getAll: (sql, parameters) => enqueue(() => connection.getAll(sql, parameters)),
-    runTransaction: (work) => enqueue(() => commitOrRollBack(work)),
+    execute: (sql) => enqueueTask(() => connection.execute(sql)),
+    run: (sql, parameters) => enqueueTask(() => connection.run(sql, parameters)),
+    getAll: (sql, parameters) => enqueueTask(() => connection.getAll(sql, parameters)),
+    runTransaction: (work) => enqueueTask(() => commitOrRollBack(work)),
   };
 }

@@ -7,10 +7,10 @@ import { createClipEntry, drawMockClips, recordClipResult } from '@/domain/hazar
 import { getPracticeClips } from '@/domain/hazard/clipList';
 import type { Services } from '@/services/services';
 import type { AppStorage } from '@/services/storage/appStorage';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { createSeededRandom } from './fakes/seededRandom';
 
-const HOUR_MS = 3_600_000;
 const PRACTICE_CLIPS_PER_ROUND = 8;
 
 /** Stores `roundCount` rounds of hazard attempts, each of eight practice clips and then a mock. */
@@ -41,12 +41,16 @@ export async function loadSampleHazardProgress(
 
   const attempts: Attempt[] = [];
   for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
-    const startedAt = clock.getNow() - (roundCount - roundIndex) * 30 * HOUR_MS;
+    const startedAt = clock.getNow() - (roundCount - roundIndex) * 30 * millisecondsInHour;
     for (const clip of getPracticeClips(content.clips).slice(0, PRACTICE_CLIPS_PER_ROUND)) {
       attempts.push(await playAttempt([clip], clip.id, startedAt));
     }
     attempts.push(
-      await playAttempt(drawMockClips(content.clips, getRandom), '', startedAt + HOUR_MS),
+      await playAttempt(
+        drawMockClips(content.clips, getRandom),
+        '',
+        startedAt + millisecondsInHour,
+      ),
     );
   }
   await progressDatabase.write((transaction) =>

@@ -4,15 +4,15 @@ import { createAttempt } from '@/domain/attempts/createAttempt';
 import { submitAttempt } from '@/domain/attempts/finishing';
 import { THEORY_MOCK } from '@/domain/attempts/mockRules';
 import { drawSample } from '@/domain/attempts/questionSelection';
-import { getCaseQuestions, indexById } from '@/domain/content/contentIndex';
+import { getBankQuestions, getCaseQuestions, indexById } from '@/domain/content/contentIndex';
 import type { QuestionRef } from '@/domain/content/question';
 import type { Services } from '@/services/services';
 import type { AppStorage } from '@/services/storage/appStorage';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { createSeededRandom } from './fakes/seededRandom';
 
-const DAY_MS = 86_400_000;
-const HISTORY_DURATION_MS = 21 * DAY_MS;
+const HISTORY_DURATION_MS = 21 * millisecondsInDay;
 const ANSWER_DURATION_MS = 30_000;
 const WEAK_BANK_IDS = ['drivers-hours', 'weights-and-dimensions', 'essential-documents'];
 
@@ -38,7 +38,7 @@ export async function loadSampleProgress(
     const bankId = content.banks[roundIndex % content.banks.length]?.id ?? '';
     const caseId = content.cases[roundIndex % content.cases.length]?.id ?? '';
     const caseMock = content.caseMocks[Math.floor(roundIndex / 3) % content.caseMocks.length];
-    const bankQuestions = content.theoryQuestions.filter((question) => question.bankId === bankId);
+    const bankQuestions = getBankQuestions(content, bankId);
     const mockQuestions = drawSample(content.theoryQuestions, THEORY_MOCK.questionCount, getRandom);
     const plans: AttemptPlan[] = [
       { kind: 'topic', refId: bankId, questions: drawSample(bankQuestions, 25, getRandom) },
@@ -53,7 +53,9 @@ export async function loadSampleProgress(
   }
 
   function playAttempt(plan: AttemptPlan, historyFraction: number): Attempt {
-    const now = Math.round(clock.getNow() - DAY_MS - HISTORY_DURATION_MS * (1 - historyFraction));
+    const now = Math.round(
+      clock.getNow() - millisecondsInDay - HISTORY_DURATION_MS * (1 - historyFraction),
+    );
     const attempt = createAttempt({ ...plan, id: createId(), deviceId, now });
     const answers = attempt.answers.map((answer, index) => {
       const penalty = WEAK_BANK_IDS.includes(answer.bankId ?? '') ? 0.2 : 0;

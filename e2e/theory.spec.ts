@@ -1,6 +1,6 @@
-import { expect, test } from './support/fixtures';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-const MINUTE_MS = 60_000;
+import { expect, test } from './support/fixtures';
 
 test('acceptance 1: offline, the free bank marks an answer and explains it', async ({
   app,
@@ -68,7 +68,7 @@ test('a mock submits itself when its time runs out', async ({ app, page }) => {
   await app.open();
   await app.startTheoryMock();
   await app.answerQuestion({ isCorrect: true });
-  await page.clock.setSystemTime(Date.now() + 116 * MINUTE_MS);
+  await page.clock.setSystemTime(Date.now() + 116 * millisecondsInMinute);
 
   await expect(page.getByRole('img', { name: '1/100 Fail' })).toBeVisible();
 });

@@ -1,5 +1,5 @@
 /** Content is read-only and read whole, so each row holds one domain object as a JSON document. */
-export const DOCUMENT_TABLES = [
+const DOCUMENT_TABLES = [
   'catalogue',
   'questions',
   'scenarios',

@@ -1,5 +1,6 @@
+import type { MockKind } from '@/domain/attempts/attempt';
 import { getCalendarDay, getDayStart, type CalendarDay } from '@/domain/calendar/calendarDay';
-import type { ClipActivity, MockActivity, MockKind } from '@/domain/plan/planTypes';
+import type { ClipActivity, MockActivity } from '@/domain/plan/planTypes';
 
 import { SCORED_CLIPS_SQL } from './clipStatistics';
 import type { ProgressDatabase } from './progressDatabase';

@@ -1,3 +1,5 @@
+import { createEmitter } from '@/domain/async/createEmitter';
+
 import type { SqlDatabase, SqlExecutor } from '../sqlDatabase';
 import { MIGRATIONS } from './migrations';
 
@@ -17,20 +19,17 @@ export async function openProgressDatabase(database: SqlDatabase): Promise<Progr
   await database.execute('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
   await applyMigrations(database);
 
-  const listeners = new Set<() => void>();
+  const writes = createEmitter();
   return {
     getAll: database.getAll,
     read: database.runTransaction,
     async write(work) {
       const result = await database.runTransaction(work);
-      listeners.forEach((listener) => listener());
+      writes.emit();
       return result;
     },
     writeCache: database.runTransaction,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: writes.subscribe,
   };
 }
 

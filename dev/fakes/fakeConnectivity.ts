@@ -1,3 +1,4 @@
+import { createEmitter } from '@/domain/async/createEmitter';
 import type { Connectivity } from '@/services/connectivity';
 
 export interface FakeConnectivity extends Connectivity {
@@ -5,17 +6,14 @@ export interface FakeConnectivity extends Connectivity {
 }
 
 export function createFakeConnectivity(): FakeConnectivity {
-  const listeners = new Set<() => void>();
+  const reconnects = createEmitter();
   let isOnline = true;
   return {
     isOnline: async () => isOnline,
-    subscribeToReconnect(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToReconnect: reconnects.subscribe,
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
-      if (isOnline) listeners.forEach((listener) => listener());
+      if (isOnline) reconnects.emit();
     },
   };
 }

@@ -6,17 +6,17 @@ import { submitAttempt } from '@/domain/attempts/finishing';
 import { THEORY_MOCK } from '@/domain/attempts/mockRules';
 import { drawSample } from '@/domain/attempts/questionSelection';
 import { getCalendarDay } from '@/domain/calendar/calendarDay';
-import { getCaseQuestions } from '@/domain/content/contentIndex';
+import { findCaseMock, getCaseQuestions } from '@/domain/content/contentIndex';
 import type { QuestionRef } from '@/domain/content/question';
 import type { PlanItem } from '@/domain/plan/planTypes';
 import { createRevisionDay } from '@/domain/plan/revisionDay';
 import type { TestDays, TestId } from '@/domain/plan/testDates';
 import { loadPlanProgress } from '@/services/plan/planProgress';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { createTestDevice } from './testDevice';
 import { unlockModules } from '../unlockModules';
 
-const DAY_MS = 86_400_000;
 const CLIP_MAX_SCORE = 5;
 
 export interface PlanLearnerOptions {
@@ -109,7 +109,7 @@ export async function createPlanLearner(options: PlanLearnerOptions = {}) {
           { kind },
         );
       case 'caseMock': {
-        const mock = content.caseMocks.find(({ mockNo }) => String(mockNo) === refIds[0]);
+        const mock = findCaseMock(content, refIds[0] ?? '');
         return answerQuestions(getCaseQuestions(content, mock?.caseIds ?? []), {
           kind,
           refId: refIds[0],
@@ -140,7 +140,7 @@ export async function createPlanLearner(options: PlanLearnerOptions = {}) {
     getPlan,
     answerQuestions,
     completeItem,
-    advanceDays: (dayCount: number) => device.clock.advance(dayCount * DAY_MS),
+    advanceDays: (dayCount: number) => device.clock.advance(dayCount * millisecondsInDay),
   };
 }
 

@@ -1,6 +1,7 @@
 import type { ModuleId } from './access';
 import { THEORY_MOCK } from '../attempts/mockRules';
 import type { ContentIndex } from '../content/contentIndex';
+import { getPracticeClips } from '../hazard/clipList';
 
 export interface ModuleDescription {
   name: string;
@@ -11,7 +12,7 @@ export interface ModuleDescription {
 
 export function describeModule(moduleId: ModuleId, content: ContentIndex): ModuleDescription {
   const theoryCount = content.theoryQuestions.length;
-  const clipCount = content.clips.filter((clip) => !clip.mockOnly).length;
+  const clipCount = getPracticeClips(content.clips).length;
 
   if (moduleId === 1) {
     return {

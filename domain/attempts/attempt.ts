@@ -9,6 +9,8 @@ export type QuizKind =
 
 export type AttemptKind = QuizKind | 'hazard' | 'hazardMock';
 
+export type MockKind = 'theoryMock' | 'hazardMock' | 'caseMock';
+
 export type AttemptState = 'inProgress' | 'submitted' | 'abandoned';
 
 export interface Answer {
@@ -64,6 +66,10 @@ export interface Attempt extends AttemptSummary {
 
 export function isAnswered(answer: Answer): boolean {
   return answer.chosenIndex !== null;
+}
+
+export function isResumable(attempt: AttemptSummary, deviceId: string): boolean {
+  return attempt.state === 'inProgress' && attempt.deviceId === deviceId;
 }
 
 /** A mock holds its feedback until it is submitted; every other kind marks at once. */

@@ -1,6 +1,7 @@
 import type { Answer, Attempt, AttemptKind, ClipResult } from './attempt';
 import { THEORY_MOCK } from './mockRules';
 import type { QuestionRef } from '../content/question';
+import { sumBy } from '../statistics/sum';
 
 export interface NewAttempt {
   id: string;
@@ -27,7 +28,7 @@ export function createAttempt(newAttempt: NewAttempt): Attempt {
     activeMs: 0,
     currentIndex: 0,
     score: 0,
-    maxScore: questions.length + clips.reduce((total, clip) => total + clip.maxScore, 0),
+    maxScore: questions.length + sumBy(clips, (clip) => clip.maxScore),
     passed: null,
     expiredWhileAway: false,
     usedFreeStart: newAttempt.usedFreeStart ?? false,

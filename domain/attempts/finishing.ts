@@ -1,5 +1,6 @@
 import { isAnswered, isMockKind, isQuizKind, type Attempt } from './attempt';
 import { getPassMark } from './mockRules';
+import { sumBy } from '../statistics/sum';
 
 /** A mock on screen is submitted within a timer tick of its deadline; any later means away. */
 const AWAY_THRESHOLD_MS = 5_000;
@@ -15,7 +16,7 @@ export function submitAttempt(attempt: Attempt, now: number): Attempt {
   const { clipResults } = attempt;
   const score =
     answers.filter((answer) => answer.correct).length +
-    clipResults.reduce((total, clip) => total + (clip.score ?? 0), 0);
+    sumBy(clipResults, (clip) => clip.score ?? 0);
   const passMark = getPassMark(attempt.kind);
   const deadlineAt = attempt.deadlineAt ?? Infinity;
 
@@ -25,7 +26,7 @@ export function submitAttempt(attempt: Attempt, now: number): Attempt {
     answers,
     currentIndex: 0,
     score,
-    maxScore: answers.length + clipResults.reduce((total, clip) => total + clip.maxScore, 0),
+    maxScore: answers.length + sumBy(clipResults, (clip) => clip.maxScore),
     passed: passMark === null ? null : score >= passMark,
     finishedAt: Math.min(now, deadlineAt),
     expiredWhileAway: now - deadlineAt > AWAY_THRESHOLD_MS,

@@ -1,4 +1,4 @@
-import type { AttemptSummary } from './attempt';
+import { isResumable, type AttemptSummary } from './attempt';
 
 /** The most mocks that a score chart shows. */
 export const CHART_MOCK_COUNT = 10;
@@ -18,15 +18,21 @@ export function getStatusByRefId(
   const statuses = new Map<string, ItemStatus>();
   for (const attempt of attempts) {
     const status = statuses.get(attempt.refId) ?? { bestAttempt: null, runningAttempt: null };
-    if (attempt.state === 'inProgress' && attempt.deviceId === deviceId) {
-      status.runningAttempt = attempt;
-    }
+    if (isResumable(attempt, deviceId)) status.runningAttempt = attempt;
     if (attempt.state === 'submitted' && attempt.score > (status.bestAttempt?.score ?? -1)) {
       status.bestAttempt = attempt;
     }
     statuses.set(attempt.refId, status);
   }
   return statuses;
+}
+
+/** Splits mocks of one kind into the one that `deviceId` can resume, and the submitted ones. */
+export function splitMocks(mocks: AttemptSummary[], deviceId: string) {
+  return {
+    runningMock: mocks.find((mock) => isResumable(mock, deviceId)) ?? null,
+    pastMocks: mocks.filter(({ state }) => state === 'submitted'),
+  };
 }
 
 /** Takes mocks newest first, and returns the ones that reflect ability, oldest first. */

@@ -1,6 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
-
-const DAY_MS = 86_400_000;
 
 /**
  * A date of the local calendar, as the number of days since 1 January 1970. Differences between
@@ -10,7 +9,7 @@ export type CalendarDay = number;
 
 export function getCalendarDay(time: number | Date): CalendarDay {
   const date = new Date(time);
-  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+  return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / millisecondsInDay;
 }
 
 /** Returns the local midnight at which `day` starts. */
@@ -20,12 +19,12 @@ export function getDayStart(day: CalendarDay): Date {
 
 /** Takes yyyy-MM-dd, and returns null for any other text or for a date that does not exist. */
 export function parseIsoDate(text: string): CalendarDay | null {
-  const day = Date.parse(text) / DAY_MS;
+  const day = Date.parse(text) / millisecondsInDay;
   return Number.isInteger(day) && formatIsoDate(day) === text ? day : null;
 }
 
 export function formatIsoDate(day: CalendarDay): string {
-  return new Date(day * DAY_MS).toISOString().slice(0, 10);
+  return new Date(day * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Formats as "Sun 10 Jan". */

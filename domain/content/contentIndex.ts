@@ -1,9 +1,10 @@
-import type {
-  CaseSummary,
-  Catalogue,
-  ClipSummary,
-  StudyTopicSummary,
-  TopicBank,
+import {
+  type CaseMock,
+  type CaseSummary,
+  type Catalogue,
+  type ClipSummary,
+  type StudyTopicSummary,
+  type TopicBank,
 } from './catalogue';
 import type { QuestionRef } from './question';
 import type { Answer } from '../attempts/attempt';
@@ -32,6 +33,15 @@ export function createContentIndex(catalogue: Catalogue): ContentIndex {
     studyTopicsById: indexById(catalogue.studyTopics),
     questionsById: indexById(catalogue.questions),
   };
+}
+
+export function getBankQuestions(content: ContentIndex, bankId: string): QuestionRef[] {
+  return content.theoryQuestions.filter((question) => question.bankId === bankId);
+}
+
+/** `mockNo` is a string, as in a link or an attempt's `refId`. */
+export function findCaseMock(content: ContentIndex, mockNo: string): CaseMock | undefined {
+  return content.caseMocks.find((mock) => String(mock.mockNo) === mockNo);
 }
 
 export function getCaseQuestions(content: ContentIndex, caseIds: string[]): QuestionRef[] {

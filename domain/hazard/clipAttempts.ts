@@ -8,7 +8,7 @@ import type { ClipSummary } from '../content/catalogue';
 import type { HazardClip } from '../content/hazardClip';
 
 /** The sync API's limit for one clip. */
-export const MAX_STORED_CLICK_COUNT = 200;
+const MAX_STORED_CLICK_COUNT = 200;
 
 export function createClipEntry(clip: ClipSummary): Pick<ClipResult, 'clipId' | 'maxScore'> {
   return { clipId: clip.id, maxScore: clip.hazardCount * MAX_HAZARD_SCORE };

@@ -1,4 +1,5 @@
 import type { ClipSummary } from '../content/catalogue';
+import { sumBy } from '../statistics/sum';
 
 /** One clip's results in practice and in submitted mocks. */
 export interface ClipHistory {
@@ -18,6 +19,6 @@ export interface ClipScore {
 export function getAverageScores(histories: ClipHistory[]): { first: number; best: number } | null {
   if (histories.length === 0) return null;
   const getMean = (key: 'firstScore' | 'bestScore') =>
-    histories.reduce((total, history) => total + history[key], 0) / histories.length;
+    sumBy(histories, (history) => history[key]) / histories.length;
   return { first: getMean('firstScore'), best: getMean('bestScore') };
 }

@@ -1,3 +1,5 @@
+import { sumBy } from '../statistics/sum';
+
 /** The score of each fifth of a window, earliest first. */
 export const BAND_SCORES = [5, 4, 3, 2, 1] as const;
 export const MAX_HAZARD_SCORE = 5;
@@ -25,7 +27,7 @@ export function scoreHazardClip(windows: ScoringWindow[], clickTimesMs: number[]
   const patternViolation = findPatternViolation(clickTimesMs);
   if (patternViolation) return { score: 0, isPatternDetected: true, patternViolation };
 
-  const score = windows.reduce((total, window) => total + scoreWindow(window, clickTimesMs), 0);
+  const score = sumBy(windows, (window) => scoreWindow(window, clickTimesMs));
   return { score, isPatternDetected: false };
 }
 

@@ -1,7 +1,11 @@
 import { TASK_MINUTES } from './durations';
 import { orderByLesson } from './lessonOrder';
 import type { PlanInput, Task } from './planTypes';
-import { getMissingModule } from '../access/access';
+import {
+  getAccessibleBanks,
+  getAccessibleCases,
+  getAccessibleClips,
+} from '../access/accessibleContent';
 import type { CaseSubject } from '../content/catalogue';
 import { getCard, getReviewBefore } from '../review/reviewCard';
 
@@ -26,9 +30,7 @@ const CASE_SUBJECT_BANK_IDS: Record<CaseSubject, string> = {
 export function getTheoryBacklog(input: PlanInput): Task[] {
   const { content, access, cards, today } = input;
   const tasksByBankId = new Map<string | null, Task[]>(
-    content.banks
-      .filter(({ id }) => !getMissingModule({ kind: 'topic', refId: id }, access, content))
-      .map(({ id }) => [id, []]),
+    getAccessibleBanks(access, content).map(({ id }) => [id, []]),
   );
 
   for (const question of content.theoryQuestions) {
@@ -74,9 +76,7 @@ export function getCaseBacklog(input: PlanInput, mockCount: number) {
     .slice(0, mockCount);
   const reservedCaseIds = new Set(reservedMocks.flatMap(({ caseIds }) => caseIds));
 
-  const cases = content.cases
-    .filter(({ id }) => !reservedCaseIds.has(id))
-    .filter(({ id }) => !getMissingModule({ kind: 'caseStudy', refId: id }, access, content));
+  const cases = getAccessibleCases(access, content).filter(({ id }) => !reservedCaseIds.has(id));
   const tasks = orderByLesson(input, (bankId) => {
     const bankCases = cases.filter(({ subject }) => CASE_SUBJECT_BANK_IDS[subject] === bankId);
     return {
@@ -100,15 +100,12 @@ export function getClipBacklog(
   hasMockAhead: boolean,
 ): Task[] {
   const { content, access } = input;
-  const clips = content.clips
-    .filter(({ mockOnly }) => !mockOnly)
-    .filter(({ id }) => !getMissingModule({ kind: 'hazard', refId: id }, access, content))
-    .map(({ id }) => ({
-      id,
-      earlierBestScore: null,
-      isWatchedToday: false,
-      ...input.clips.get(id),
-    }));
+  const clips = getAccessibleClips(access, content).map(({ id }) => ({
+    id,
+    earlierBestScore: null,
+    isWatchedToday: false,
+    ...input.clips.get(id),
+  }));
 
   const unseenClips = clips.filter(({ earlierBestScore }) => earlierBestScore === null);
   const lowScoringClips = clips.filter(

@@ -1,6 +1,7 @@
-import type { MockKind, PlanInput } from './planTypes';
+import type { PlanInput } from './planTypes';
 import type { TestId, UpcomingTest } from './testDates';
 import { getFreeMocksLeft, getMissingModule } from '../access/access';
+import type { MockKind } from '../attempts/attempt';
 import type { CalendarDay } from '../calendar/calendarDay';
 
 /** The days differ between tests, so that tests booked on one date never share a mock day. */

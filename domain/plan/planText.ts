@@ -1,5 +1,6 @@
 import { sumMinutes } from './durations';
-import type { DailyPlan, MockKind, PlanItem, Task } from './planTypes';
+import type { DailyPlan, PlanItem, Task } from './planTypes';
+import type { MockKind } from '../attempts/attempt';
 import type { ContentIndex } from '../content/contentIndex';
 import { formatCount, formatDuration } from '../text/formatting';
 

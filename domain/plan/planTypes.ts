@@ -1,10 +1,9 @@
 import type { TestDays } from './testDates';
 import type { AccessState } from '../access/access';
+import type { MockKind } from '../attempts/attempt';
 import type { CalendarDay } from '../calendar/calendarDay';
 import type { ContentIndex } from '../content/contentIndex';
 import type { ReviewCards } from '../review/reviewCard';
-
-export type MockKind = 'theoryMock' | 'hazardMock' | 'caseMock';
 
 export interface ClipActivity {
   /** Null if the clip had not been watched before today. */

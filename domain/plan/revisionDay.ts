@@ -1,6 +1,6 @@
 import { createDailyPlan } from './dailyPlan';
 import type { DailyPlan, PlanInput } from './planTypes';
-import { getAccessibleQuestions } from '../access/accessibleQuestions';
+import { getAccessibleQuestions } from '../access/accessibleContent';
 import { getReviewQueue, type ReviewQueue } from '../review/reviewQueue';
 
 export interface RevisionDay {
@@ -10,7 +10,7 @@ export interface RevisionDay {
 }
 
 export function createRevisionDay(input: PlanInput): RevisionDay {
-  const questions = getAccessibleQuestions(input.content, input.access);
+  const questions = getAccessibleQuestions(input.access, input.content);
   const reviewQueue = getReviewQueue({ ...input, questions });
   return { reviewQueue, plan: createDailyPlan(input, reviewQueue) };
 }

@@ -1,12 +1,12 @@
-import { isQuestionAccessible, type AccessState } from '../access/access';
-import { getAccessibleBanks } from '../access/accessibleContent';
+import type { AccessState } from '../access/access';
+import { getAccessibleBanks, getAccessibleQuestions } from '../access/accessibleContent';
 import { drawSample, type RandomSource } from '../attempts/questionSelection';
 import type { ContentIndex } from '../content/contentIndex';
 import type { QuestionRef } from '../content/question';
 import { getQuestionStatus, type LatestAnswers } from '../statistics/latestAnswers';
 
 export const PRACTICE_LENGTHS = [10, 20, 50] as const;
-export const CASE_STUDIES_GROUP_ID = 'case-studies';
+const CASE_STUDIES_GROUP_ID = 'case-studies';
 
 export type QuestionFilter = 'any' | 'unseen' | 'wrong' | 'bookmarked';
 
@@ -28,9 +28,7 @@ export function getPracticeGroups(
   access: AccessState,
   { latestAnswers, bookmarkedIds }: PracticeHistory,
 ): PracticeGroup[] {
-  const accessibleQuestions = content.questions.filter((question) =>
-    isQuestionAccessible(question, access, content),
-  );
+  const accessibleQuestions = getAccessibleQuestions(access, content);
   const groups = [
     ...getAccessibleBanks(access, content),
     { id: CASE_STUDIES_GROUP_ID, title: 'Case studies' },

@@ -1,4 +1,4 @@
-export const REFERENCE_CHARACTER_COUNT = 16;
+const REFERENCE_CHARACTER_COUNT = 16;
 
 /** The spelling that the app shows and shares. */
 const GROUPED_REFERENCE_PATTERN = /\b[0-9a-z]{4}(-[0-9a-z]{4}){3}\b/i;

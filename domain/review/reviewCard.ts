@@ -4,7 +4,7 @@ import { getCalendarDay, type CalendarDay } from '../calendar/calendarDay';
 import type { QuestionRef } from '../content/question';
 
 /** An answer is evidence of recall if the question had not been answered for this many days. */
-export const RECALL_DELAY_DAYS = 7;
+const RECALL_DELAY_DAYS = 7;
 
 // Cards are cached. After a change to this file's rules, add a migration that marks them all stale.
 // Without fuzz, every device derives the same schedule from the same answers.

@@ -20,16 +20,3 @@ export function getQuestionStatus(
   if (answer?.questionHash !== question.hash) return 'unseen';
   return answer.correct ? 'right' : 'wrong';
 }
-
-export function countSeenByBank(
-  questions: QuestionRef[],
-  latestAnswers: LatestAnswers,
-): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const question of questions) {
-    if (question.bankId && getQuestionStatus(question, latestAnswers) !== 'unseen') {
-      counts.set(question.bankId, (counts.get(question.bankId) ?? 0) + 1);
-    }
-  }
-  return counts;
-}

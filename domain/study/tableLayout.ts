@@ -1,3 +1,5 @@
+import { sumBy } from '../statistics/sum';
+
 export interface TableMetrics {
   /** The width for text, after the padding of every cell is taken away. */
   availableWidth: number;
@@ -17,11 +19,11 @@ export function getColumnWidths(rows: string[][], metrics: TableMetrics): number
     return { minWidth: wordLength * metrics.characterWidth, weight };
   });
 
-  const spareWidth = metrics.availableWidth - getSum(columns.map(({ minWidth }) => minWidth));
+  const spareWidth = metrics.availableWidth - sumBy(columns, ({ minWidth }) => minWidth);
   if (spareWidth < 0) return null;
 
   // The square root stops one long sentence from taking all the spare width.
-  const totalShare = getSum(columns.map(({ weight }) => Math.sqrt(weight)));
+  const totalShare = sumBy(columns, ({ weight }) => Math.sqrt(weight));
   return columns.map(
     ({ minWidth, weight }) => minWidth + (spareWidth * Math.sqrt(weight)) / totalShare,
   );
@@ -29,8 +31,4 @@ export function getColumnWidths(rows: string[][], metrics: TableMetrics): number
 
 function getMaxLength(texts: string[]): number {
   return Math.max(0, ...texts.map((text) => text.length));
-}
-
-function getSum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }

@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import { millisecondsInMinute } from 'date-fns/constants';
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -15,7 +15,7 @@ export function formatCountdown(remainingMs: number): string {
 
 /** Formats as "1 h 55 min" or "58 min", and never as less than a minute. */
 export function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.max(1, Math.round(durationMs / MINUTE_MS));
+  const totalMinutes = Math.max(1, Math.round(durationMs / millisecondsInMinute));
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;

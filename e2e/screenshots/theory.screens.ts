@@ -1,6 +1,6 @@
-import { test } from './fixtures';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-const MINUTE_MS = 60_000;
+import { test } from './fixtures';
 
 test('first use and topic practice', async ({ app, capture }) => {
   await app.open();
@@ -63,13 +63,13 @@ test('a mock that runs out of time', async ({ app, page, capture }) => {
   await app.tap('Start mock test');
   await app.tap('Start the clock');
   await app.answerQuestions({ count: 2, correctCount: 2 });
-  await page.clock.setSystemTime(Date.now() + 111 * MINUTE_MS);
+  await page.clock.setSystemTime(Date.now() + 111 * millisecondsInMinute);
   await page.getByRole('timer', { name: /^(0:)?0?3:/ }).waitFor();
   await capture('mock-last-minutes');
 
   await app.tap('Close');
   await app.tap('Leave and come back');
-  await page.clock.setSystemTime(Date.now() + 240 * MINUTE_MS);
+  await page.clock.setSystemTime(Date.now() + 240 * millisecondsInMinute);
   await app.relaunch();
   await app.getText('Expired while away').waitFor();
   await capture('home-mock-expired');

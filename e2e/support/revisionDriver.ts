@@ -1,10 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 /** Monday 11 January 2027, 09:00 in London. */
 const START_TIME = Date.UTC(2027, 0, 11, 9);
-const DAY_MS = 86_400_000;
 
 /** Sets the device's clock to `dayCount` days after the start. It runs on from there. */
 export function setDay(app, dayCount) {
-  return app.page.clock.setSystemTime(START_TIME + dayCount * DAY_MS);
+  return app.page.clock.setSystemTime(START_TIME + dayCount * millisecondsInDay);
 }
 
 export async function relaunchOnDay(app, dayCount, path = '/') {

@@ -6,9 +6,9 @@ import {
   selectProgressHoldings,
 } from '@/database/progress/progressOwner';
 import { isMergeConsentNeeded, type Account } from '@/domain/account/account';
+import { createEmitter } from '@/domain/async/createEmitter';
 
 import type { ServerSession } from './accountApi';
-import { createEmitter } from '../createEmitter';
 import type { Services } from '../services';
 
 export type SessionState =

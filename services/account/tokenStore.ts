@@ -1,4 +1,5 @@
-import { createEmitter } from '../createEmitter';
+import { createEmitter } from '@/domain/async/createEmitter';
+
 import type { KeyValueStore } from '../storage/keyValueStore';
 
 const SESSION_KEY = 'session';

@@ -11,7 +11,7 @@ import type {
 } from './apiTypes';
 import type { TokenStore } from '../account/tokenStore';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 const BEARER_PREFIX = 'Bearer ';
 
 export interface ApiClient {

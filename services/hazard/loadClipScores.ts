@@ -1,6 +1,5 @@
 import { selectClipHistories } from '@/database/progress/clipStatistics';
-import { getMissingModule } from '@/domain/access/access';
-import { getPracticeClips } from '@/domain/hazard/clipList';
+import { getAccessibleClips } from '@/domain/access/accessibleContent';
 import type { ClipScore } from '@/domain/hazard/clipScores';
 
 import type { AppStorage } from '../storage/appStorage';
@@ -12,7 +11,8 @@ export async function loadClipScores(storage: AppStorage): Promise<ClipScore[]> 
     storage.access.getState(),
     selectClipHistories(progressDatabase),
   ]);
-  return getPracticeClips(content.clips)
-    .filter(({ id }) => getMissingModule({ kind: 'hazard', refId: id }, access, content) === null)
-    .map((clip) => ({ clip, history: historiesByClipId.get(clip.id) ?? null }));
+  return getAccessibleClips(access, content).map((clip) => ({
+    clip,
+    history: historiesByClipId.get(clip.id) ?? null,
+  }));
 }

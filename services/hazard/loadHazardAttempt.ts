@@ -1,5 +1,5 @@
 import { countClipsSeenBefore } from '@/database/progress/clipStatistics';
-import { isQuizKind, type Attempt } from '@/domain/attempts/attempt';
+import { isQuizKind, isResumable, type Attempt } from '@/domain/attempts/attempt';
 
 import type { AppStorage } from '../storage/appStorage';
 
@@ -8,10 +8,10 @@ export async function loadHazardMock(storage: AppStorage, attemptId: string) {
   const attempt = await storage.attempts.getAttempt(attemptId);
   if (attempt?.kind !== 'hazardMock') return null;
 
-  const isResumable = attempt.state === 'inProgress' && attempt.deviceId === storage.deviceId;
-  if (!isResumable && attempt.state !== 'submitted') return null;
+  const canResume = isResumable(attempt, storage.deviceId);
+  if (!canResume && attempt.state !== 'submitted') return null;
 
-  const currentClip = isResumable ? await loadClip(storage, attempt, attempt.currentIndex) : null;
+  const currentClip = canResume ? await loadClip(storage, attempt, attempt.currentIndex) : null;
   return { attempt, currentClip };
 }
 

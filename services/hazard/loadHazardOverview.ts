@@ -1,4 +1,5 @@
 import { selectClipHistories } from '@/database/progress/clipStatistics';
+import { splitMocks } from '@/domain/attempts/history';
 
 import type { AppStorage } from '../storage/appStorage';
 
@@ -9,8 +10,6 @@ export async function loadHazardOverview({ attempts, progressDatabase, deviceId 
   ]);
   return {
     historiesByClipId,
-    runningMock:
-      mocks.find((mock) => mock.state === 'inProgress' && mock.deviceId === deviceId) ?? null,
-    pastMocks: mocks.filter(({ state }) => state === 'submitted'),
+    ...splitMocks(mocks, deviceId),
   };
 }

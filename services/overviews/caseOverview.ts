@@ -13,5 +13,3 @@ export async function loadCaseOverview({ attempts, deviceId }: AppStorage) {
     pastMocks: mocks.filter(({ state }) => state === 'submitted'),
   };
 }
-
-export type CaseOverview = Awaited<ReturnType<typeof loadCaseOverview>>;

@@ -1,4 +1,6 @@
-import { countSeenByBank } from '@/domain/statistics/latestAnswers';
+import { splitMocks } from '@/domain/attempts/history';
+import { getBankQuestions } from '@/domain/content/contentIndex';
+import { getCoverage } from '@/domain/statistics/coverage';
 import { getTopicStatistics } from '@/domain/statistics/topicStatistics';
 
 import type { AppStorage } from '../storage/appStorage';
@@ -9,15 +11,12 @@ export async function loadTheoryOverview({ attempts, statistics, content, device
     statistics.getTopicTotals(),
     statistics.getLatestAnswers(content.theoryQuestions),
   ]);
-  const seenCounts = countSeenByBank(content.theoryQuestions, latestAnswers);
 
   return {
-    runningMock:
-      mocks.find((mock) => mock.state === 'inProgress' && mock.deviceId === deviceId) ?? null,
-    pastMocks: mocks.filter(({ state }) => state === 'submitted'),
+    ...splitMocks(mocks, deviceId),
     topics: getTopicStatistics(content, topicTotals).map((topic) => ({
       ...topic,
-      seenCount: seenCounts.get(topic.bank.id) ?? 0,
+      seenCount: getCoverage(getBankQuestions(content, topic.bank.id), latestAnswers).seenCount,
     })),
   };
 }

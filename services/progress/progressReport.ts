@@ -1,4 +1,5 @@
-import { getAccessibleQuestions } from '@/domain/access/accessibleQuestions';
+import { getAccessibleQuestions } from '@/domain/access/accessibleContent';
+import type { MockKind } from '@/domain/attempts/attempt';
 import { CHART_MOCK_COUNT, getTrendAttempts } from '@/domain/attempts/history';
 import { CASE_SUBJECT_TITLES, type CaseSubject } from '@/domain/content/catalogue';
 import { collectEvidence, estimateMockScore } from '@/domain/estimate/mockEstimate';
@@ -9,10 +10,7 @@ import { loadReviewCards } from '../review/reviewCards';
 import type { AppStorage } from '../storage/appStorage';
 
 /** Returns the latest mocks of `kind` that reflect ability, oldest first. */
-export async function loadMockHistory(
-  { attempts }: AppStorage,
-  kind: 'theoryMock' | 'caseMock' | 'hazardMock',
-) {
+export async function loadMockHistory({ attempts }: AppStorage, kind: MockKind) {
   return getTrendAttempts(await attempts.getSummaries(kind), CHART_MOCK_COUNT);
 }
 
@@ -25,7 +23,7 @@ export async function loadTheoryProgress(storage: AppStorage) {
     statistics.getLatestAnswers(content.theoryQuestions),
     loadReviewCards(storage),
   ]);
-  const questions = getAccessibleQuestions(content, access);
+  const questions = getAccessibleQuestions(access, content);
 
   const topics = getTopicStatistics(content, topicTotals).map(({ bank, percentage }) => ({
     bank,
@@ -49,7 +47,7 @@ export async function loadCaseProgress(storage: AppStorage) {
     loadMockHistory(storage, 'caseMock'),
     statistics.getLatestAnswers(content.questions.filter(({ caseId }) => caseId !== null)),
   ]);
-  const questions = getAccessibleQuestions(content, access);
+  const questions = getAccessibleQuestions(access, content);
 
   const subjects = (Object.keys(CASE_SUBJECT_TITLES) as CaseSubject[]).map((subject) => ({
     subject,

@@ -1,4 +1,5 @@
 import type { AttemptRepository } from '@/database/progress/attemptRepository';
+import { createEmitter } from '@/domain/async/createEmitter';
 import { chooseOption, moveToQuestion, toggleFlag } from '@/domain/attempts/answering';
 import type { Attempt } from '@/domain/attempts/attempt';
 import { abandonAttempt, submitAttempt } from '@/domain/attempts/finishing';
@@ -24,14 +25,14 @@ interface QuizControllerOptions {
  */
 export function createQuizController(options: QuizControllerOptions) {
   const { attempts, clock, onSaveError } = options;
-  const listeners = new Set<() => void>();
+  const changes = createEmitter();
   let attempt = options.initialAttempt;
   let savedAttempt = attempt;
   let lastActionAt = clock.getNow();
 
   function publish(nextAttempt: Attempt): void {
     attempt = nextAttempt;
-    listeners.forEach((listener) => listener());
+    changes.emit();
   }
 
   /** Returns the time since the previous action, and starts a new interval. */
@@ -79,10 +80,7 @@ export function createQuizController(options: QuizControllerOptions) {
 
   return {
     getAttempt: () => attempt,
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
     chooseOption: (question: Question, optionIndex: number) =>
       applyChange(chooseOption(attempt, question, optionIndex, clock.getNow())),
     toggleFlag: () => applyChange(toggleFlag(attempt)),
@@ -92,5 +90,3 @@ export function createQuizController(options: QuizControllerOptions) {
     abandon: () => finish(abandonAttempt),
   };
 }
-
-export type QuizController = ReturnType<typeof createQuizController>;

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { createContentRepository } from '@/database/content/contentRepository';
 import { openNodeDatabase } from '@/dev/testing/openNodeDatabase';
 import { openQuiz } from '@/dev/testing/openQuiz';
@@ -6,8 +8,6 @@ import { getRemainingMs } from '@/domain/attempts/deadline';
 import { getQuestionRevision } from '@/domain/content/contentIndex';
 
 import { loadQuiz } from './loadQuiz';
-
-const MINUTE_MS = 60_000;
 
 let device;
 let mock;
@@ -51,13 +51,15 @@ function correctFirstAndRemoveSecond(questions) {
 }
 
 test('85 minutes remain after 30 minutes away', async () => {
-  device.clock.advance(30 * MINUTE_MS);
+  device.clock.advance(30 * millisecondsInMinute);
   const { deadlineAt } = await relaunchAndGetMock();
-  expect(Math.round(getRemainingMs(deadlineAt, device.clock.getNow()) / MINUTE_MS)).toBe(85);
+  expect(Math.round(getRemainingMs(deadlineAt, device.clock.getNow()) / millisecondsInMinute)).toBe(
+    85,
+  );
 });
 
 test('a relaunch after 120 minutes submits the saved answers', async () => {
-  device.clock.advance(120 * MINUTE_MS);
+  device.clock.advance(120 * millisecondsInMinute);
   expect(await relaunchAndGetMock()).toMatchObject({
     state: 'submitted',
     score: 2,
@@ -67,9 +69,9 @@ test('a relaunch after 120 minutes submits the saved answers', async () => {
 });
 
 test('an expired mock is submitted only once', async () => {
-  device.clock.advance(120 * MINUTE_MS);
+  device.clock.advance(120 * millisecondsInMinute);
   const submitted = await relaunchAndGetMock();
-  device.clock.advance(MINUTE_MS);
+  device.clock.advance(millisecondsInMinute);
   expect(await relaunchAndGetMock()).toEqual(submitted);
 });
 

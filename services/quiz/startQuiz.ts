@@ -8,7 +8,7 @@ import { createAttempt } from '@/domain/attempts/createAttempt';
 import { submitAttempt } from '@/domain/attempts/finishing';
 import { THEORY_MOCK } from '@/domain/attempts/mockRules';
 import { drawSample, orderForPractice } from '@/domain/attempts/questionSelection';
-import { getCaseQuestions } from '@/domain/content/contentIndex';
+import { findCaseMock, getBankQuestions, getCaseQuestions } from '@/domain/content/contentIndex';
 import type { QuestionRef } from '@/domain/content/question';
 
 import type { Services } from '../services';
@@ -99,15 +99,13 @@ async function selectQuestions(
     case 'theoryMock':
       return drawSample(content.theoryQuestions, THEORY_MOCK.questionCount, getRandom);
     case 'topic': {
-      const questions = content.theoryQuestions.filter(({ bankId }) => bankId === request.refId);
+      const questions = getBankQuestions(content, request.refId);
       return orderForPractice(questions, await statistics.getLatestAnswers(questions));
     }
     case 'caseStudy':
       return getCaseQuestions(content, [request.refId]);
-    case 'caseMock': {
-      const mock = content.caseMocks.find(({ mockNo }) => String(mockNo) === request.refId);
-      return getCaseQuestions(content, mock?.caseIds ?? []);
-    }
+    case 'caseMock':
+      return getCaseQuestions(content, findCaseMock(content, request.refId)?.caseIds ?? []);
     case 'mistakes': {
       const source = await attempts.getAttempt(request.refId);
       const answers = source?.state === 'submitted' ? source.answers : [];

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { replaceAttempts } from '@/database/progress/attemptRows';
 import { delayReply, deliverRequest, dropReply, dropRequest } from '@/dev/fakes/fakeNetwork';
 import { createFakeServer, type FakeServer } from '@/dev/fakes/fakeServer';
@@ -5,8 +7,6 @@ import { loadSampleProgress } from '@/dev/sampleProgress';
 import { buildAttempt } from '@/dev/testing/builders';
 import { createAccount, createSyncDevice, type SyncDevice } from '@/dev/testing/syncDevice';
 import { unlockModules } from '@/dev/unlockModules';
-
-const DAY_MS = 86_400_000;
 
 let server: FakeServer;
 let phone: SyncDevice;
@@ -81,10 +81,10 @@ test.each([
 
 test("Monday's offline work, uploaded on Wednesday, reaches a device that synced on Tuesday", async () => {
   await phone.answerQuestions(3);
-  tablet.clock.advance(DAY_MS);
+  tablet.clock.advance(millisecondsInDay);
   await tablet.setTick('medical');
   await tablet.syncNow();
-  phone.clock.advance(2 * DAY_MS);
+  phone.clock.advance(2 * millisecondsInDay);
   await syncInOrder(phone, tablet);
   expect(await tablet.listAnswerKeys()).toHaveLength(3);
 });
@@ -116,7 +116,7 @@ test('saves every answer given while a large pull is being applied', async () =>
 });
 
 test('an untick wins over the tick it was based on, though its clock is behind', async () => {
-  phone.clock.advance(DAY_MS);
+  phone.clock.advance(millisecondsInDay);
   await phone.setTick('medical');
   await syncInOrder(phone, tablet);
   await tablet.setTick('medical', false);

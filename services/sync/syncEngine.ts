@@ -2,12 +2,12 @@ import type { ProgressDatabase } from '@/database/progress/progressDatabase';
 import { deleteLocalProgress, tombstoneProgress } from '@/database/progress/resetProgress';
 import { selectSyncSummary, updateLastSyncedAt } from '@/database/progress/syncState';
 import type { SqlExecutor } from '@/database/sqlDatabase';
+import { createEmitter } from '@/domain/async/createEmitter';
 import type { SyncActivity, SyncFailure } from '@/domain/sync/syncStatus';
 
 import { exchangeRows, type SyncConnection } from './exchangeRows';
 import type { SessionService, SessionState } from '../account/sessionService';
 import { ApiError } from '../api/apiError';
-import { createEmitter } from '../createEmitter';
 import type { Services } from '../services';
 
 export function createSyncEngine(

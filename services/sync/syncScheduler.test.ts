@@ -1,3 +1,5 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { deliverRequest, dropRequest } from '@/dev/fakes/fakeNetwork';
 import { createFakeServer } from '@/dev/fakes/fakeServer';
 import { createAccount, createSyncDevice, type SyncDevice } from '@/dev/testing/syncDevice';
@@ -9,8 +11,6 @@ import {
   WRITE_DELAY_MS,
 } from './syncScheduler';
 import type { Credentials } from '../account/accountApi';
-
-const HOUR_MS = 3_600_000;
 
 let device: SyncDevice;
 let credentials: Credentials;
@@ -46,7 +46,7 @@ test('makes no request while signed out', async () => {
   await startScheduler();
   await device.answerQuestions(1);
   device.connectivity.setOnline(true);
-  await jest.advanceTimersByTimeAsync(HOUR_MS);
+  await jest.advanceTimersByTimeAsync(millisecondsInHour);
   expect(takeRequestKinds()).toEqual([]);
 });
 
@@ -80,7 +80,7 @@ describe('signed in', () => {
 
   test("a sync's own writes do not start another", async () => {
     await device.answerQuestions(1);
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInHour);
     expect(takeRequestKinds()).toEqual(['pull', 'push']);
     expect(jest.getTimerCount()).toBe(0);
   });
@@ -104,10 +104,10 @@ describe('signed in', () => {
   test('retries less and less often, down to a fixed interval', async () => {
     device.network.handleAll(dropRequest);
     await device.syncNow();
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInHour);
     takeRequestKinds();
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
-    expect(takeRequestKinds()).toHaveLength(HOUR_MS / MAX_RETRY_DELAY_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInHour);
+    expect(takeRequestKinds()).toHaveLength(millisecondsInHour / MAX_RETRY_DELAY_MS);
   });
 
   test('stops retrying at sign-out', async () => {
@@ -115,7 +115,7 @@ describe('signed in', () => {
     await device.syncNow();
     await device.getApp().session.signOut();
     takeRequestKinds();
-    await jest.advanceTimersByTimeAsync(HOUR_MS);
+    await jest.advanceTimersByTimeAsync(millisecondsInHour);
     expect(takeRequestKinds()).toEqual([]);
   });
 });

@@ -5,6 +5,7 @@ import { MockBriefing } from '@/components/Quiz/MockBriefing';
 import { MockHistoryRow } from '@/components/Quiz/MockHistoryRow';
 import { useContent } from '@/context/StorageContext';
 import { CASE_MOCK } from '@/domain/attempts/mockRules';
+import { findCaseMock } from '@/domain/content/contentIndex';
 import { useAccessGate } from '@/hooks/data/useAccess';
 import { useCaseOverview } from '@/hooks/data/useOverviews';
 import { useOpenAttempt } from '@/hooks/quiz/useOpenAttempt';
@@ -16,7 +17,7 @@ import { LockedScreen } from '../purchases/LockedScreen';
 
 export function CaseMockScreen({ route }: ScreenProps<'CaseMock'>) {
   const { mockNo } = route.params;
-  const mock = useContent().caseMocks.find((candidate) => String(candidate.mockNo) === mockNo);
+  const mock = findCaseMock(useContent(), mockNo);
   const overview = useCaseOverview().data;
   const { isLocked } = useAccessGate();
   const startQuiz = useStartQuiz({ replace: true });

@@ -6,7 +6,7 @@ import { MockHistoryChart, type MockHistoryChartProps } from '@/components/Chart
 import { Card } from '@/components/Layout/Card';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
 import { SPACING } from '@/constants/layout';
-import type { MockKind } from '@/domain/plan/planTypes';
+import type { MockKind } from '@/domain/attempts/attempt';
 import { useAccessGate } from '@/hooks/data/useAccess';
 
 export interface MockHistoryCardProps extends MockHistoryChartProps {

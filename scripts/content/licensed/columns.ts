@@ -1,7 +1,7 @@
 export const OPTION_LETTERS = ['A', 'B', 'C', 'D'] as const;
 
 /** The parts of a question that may have a picture. */
-export const IMAGE_SLOTS = ['Stem', ...OPTION_LETTERS] as const;
+const IMAGE_SLOTS = ['Stem', ...OPTION_LETTERS] as const;
 export type ImageSlot = (typeof IMAGE_SLOTS)[number];
 
 export const REQUIRED_HEADINGS = [
