@@ -29,8 +29,7 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    // Phones don't hint fonts. With hinting, text is wider and wraps where a phone's would not.
-    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },

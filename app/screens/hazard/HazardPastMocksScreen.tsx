@@ -24,15 +24,20 @@ export function HazardPastMocksScreen({ navigation }: ScreenProps<'HazardPastMoc
         items={query.data.pastMocks}
         getKey={(mock) => mock.id}
         header={
-          <MockTrendCard
-            pastMocks={query.data.pastMocks}
-            passMark={HAZARD_MOCK.passMark}
-            maxScore={HAZARD_MOCK.maxScore}
-          />
+          query.data.pastMocks.length > 1 && (
+            <MockTrendCard
+              pastMocks={query.data.pastMocks}
+              passMark={HAZARD_MOCK.passMark}
+              maxScore={HAZARD_MOCK.maxScore}
+            />
+          )
         }
         renderRow={(mock) => <MockHistoryRow attempt={mock} onPress={() => openAttempt(mock)} />}
         emptyState={
-          <EmptyState title="No mocks yet" message="Each mock you finish is kept here to review.">
+          <EmptyState
+            title="No mocks yet"
+            message="Each mock you finish is kept here, with its score and a replay of every clip."
+          >
             <ActionButton
               label="Start hazard mock"
               onPress={() => navigation.replace('HazardMockStart')}

@@ -24,15 +24,20 @@ export function PastMocksScreen({ navigation }: ScreenProps<'PastMocks'>) {
         items={query.data.pastMocks}
         getKey={(mock) => mock.id}
         header={
-          <MockTrendCard
-            pastMocks={query.data.pastMocks}
-            passMark={THEORY_MOCK.passMark}
-            maxScore={THEORY_MOCK.questionCount}
-          />
+          query.data.pastMocks.length > 1 && (
+            <MockTrendCard
+              pastMocks={query.data.pastMocks}
+              passMark={THEORY_MOCK.passMark}
+              maxScore={THEORY_MOCK.questionCount}
+            />
+          )
         }
         renderRow={(mock) => <MockHistoryRow attempt={mock} onPress={() => openAttempt(mock)} />}
         emptyState={
-          <EmptyState title="No mocks yet" message="Each mock you finish is kept here to review.">
+          <EmptyState
+            title="No mocks yet"
+            message="Each mock you finish is kept here, with its score and your answers."
+          >
             <ActionButton
               label="Start mock test"
               onPress={() => navigation.replace('TheoryMock')}

@@ -40,7 +40,7 @@ export function TheoryMockCard({ runningMock }: { runningMock: AttemptSummary | 
     <MockCard
       title="Mock test"
       badge={badge}
-      detail={`${questionCount} questions · ${formatDuration(durationMs)} · pass mark ${passMark}`}
+      detail={`${questionCount} questions · ${formatDuration(durationMs)} · pass\u00a0mark\u00a0${passMark}`}
       buttonLabel="Start mock test"
       isLocked={isLocked(TARGET)}
       onPress={() => openWithAccess(TARGET, () => navigation.navigate('TheoryMock'))}

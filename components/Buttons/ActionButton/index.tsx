@@ -71,7 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
     overflow: 'hidden',
   },

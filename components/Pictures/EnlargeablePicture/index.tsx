@@ -15,9 +15,11 @@ export interface EnlargeablePictureProps {
   picture: Picture;
   /** The most height that the picture takes until it is tapped. */
   maxHeight: number;
+  /** For a picture that fills its frame: moves the hint to the corner, off the drawing. */
+  isCompact?: boolean;
 }
 
-export function EnlargeablePicture({ picture, maxHeight }: EnlargeablePictureProps) {
+export function EnlargeablePicture({ picture, maxHeight, isCompact }: EnlargeablePictureProps) {
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -34,7 +36,7 @@ export function EnlargeablePicture({ picture, maxHeight }: EnlargeablePicturePro
         style={styles.frame}
       >
         <ContentPicture picture={picture} style={getSizeStyle(maxHeight)} />
-        <View style={styles.hint}>
+        <View style={[styles.hint, isCompact && styles.compactHint]}>
           <Icon name="maximize-2" size={14} color="textMuted" />
         </View>
       </Touchable>
@@ -57,7 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  picture: { width: '100%', alignSelf: 'center' },
+  picture: { width: '100%', alignSelf: 'center', borderRadius: RADIUS.card },
   hint: {
     position: 'absolute',
     right: SPACING.sm,
@@ -65,5 +67,12 @@ const useStyles = createThemedStyles((colors) => ({
     padding: 6,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
+  },
+  compactHint: {
+    right: -SPACING.sm,
+    bottom: -SPACING.sm,
+    padding: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
 }));

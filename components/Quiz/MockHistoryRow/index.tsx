@@ -1,4 +1,3 @@
-import { Badge } from '@/components/Indicators/Badge';
 import { PassBadge } from '@/components/Indicators/PassBadge';
 import { ListRow } from '@/components/List/ListRow';
 import type { AttemptSummary } from '@/domain/attempts/attempt';
@@ -17,14 +16,8 @@ export function MockHistoryRow({ attempt, onPress }: MockHistoryRowProps) {
       icon={attempt.passed ? 'award' : 'file-text'}
       iconTone={attempt.passed ? 'success' : 'neutral'}
       title={`${attempt.score}/${attempt.maxScore}`}
-      subtitle={formatDateTime(attempt.startedAt)}
-      trailing={
-        isUnfinished ? (
-          <Badge label="Expired while away" tone="neutral" />
-        ) : (
-          <PassBadge passed={attempt.passed === true} />
-        )
-      }
+      subtitle={formatDateTime(attempt.startedAt) + (isUnfinished ? '\nExpired while away' : '')}
+      trailing={!isUnfinished && <PassBadge passed={attempt.passed === true} />}
       onPress={onPress}
     />
   );

@@ -56,6 +56,7 @@ export function QuestionCard(props: QuestionCardProps) {
           <View style={isPictureBesideStem && styles.pictureBesideStem}>
             <EnlargeablePicture
               picture={picture}
+              isCompact={isPictureBesideStem}
               maxHeight={(isDiagram ? 200 : 140) * (isTablet ? 1.5 : 1)}
             />
           </View>
