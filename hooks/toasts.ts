@@ -14,3 +14,7 @@ export function showSaveError(): void {
     "We couldn't save that. Free up some storage and try again. Your earlier progress is safe.",
   );
 }
+
+export function showSpeechError(): void {
+  showToast('error', "Read-aloud stopped. Check your device's speech settings.");
+}

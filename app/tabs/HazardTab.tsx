@@ -5,8 +5,8 @@ import { QueryStatus } from '@/components/Feedback/QueryStatus';
 import { Screen } from '@/components/Layout/Screen';
 import { ScreenBody } from '@/components/Layout/ScreenBody';
 import { TabHeader } from '@/components/Layout/TabHeader';
-import { ListRow } from '@/components/List/ListRow';
 import { RowGroup } from '@/components/List/RowGroup';
+import { PastMocksRow } from '@/components/Quiz/PastMocksRow';
 import { useHazardOverview } from '@/hooks/hazard/useHazardQueries';
 
 import { ClipGrid } from '../screens/hazard/ClipGrid';
@@ -36,10 +36,9 @@ export function HazardTab() {
             <HazardMockCard runningMock={overview.runningMock} />
             {lastMock && (
               <RowGroup>
-                <ListRow
-                  icon="award"
-                  title="Past mocks"
-                  subtitle={`${overview.pastMocks.length} taken · Last ${lastMock.score}/${lastMock.maxScore}`}
+                <PastMocksRow
+                  lastMock={lastMock}
+                  mockCount={overview.pastMocks.length}
                   onPress={() => navigation.navigate('HazardPastMocks')}
                 />
               </RowGroup>

@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/Layout/SectionHeader';
 import { TabHeader } from '@/components/Layout/TabHeader';
 import { ListRow } from '@/components/List/ListRow';
 import { RowGroup } from '@/components/List/RowGroup';
+import { PastMocksRow } from '@/components/Quiz/PastMocksRow';
 import { useContent } from '@/context/StorageContext';
 import { formatCount } from '@/domain/text/formatting';
 import { useTheoryOverview } from '@/hooks/data/useOverviews';
@@ -32,10 +33,9 @@ export function TheoryTab() {
             <TheoryMockCard runningMock={overview.runningMock} />
             <RowGroup>
               {lastMock && (
-                <ListRow
-                  icon="award"
-                  title="Past mocks"
-                  subtitle={`${overview.pastMocks.length} taken · Last ${lastMock.score}/${lastMock.maxScore}`}
+                <PastMocksRow
+                  lastMock={lastMock}
+                  mockCount={overview.pastMocks.length}
                   onPress={() => navigation.navigate('PastMocks')}
                 />
               )}

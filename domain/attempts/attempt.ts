@@ -73,7 +73,7 @@ export function isResumable(attempt: AttemptSummary, deviceId: string): boolean 
 }
 
 /** A mock holds its feedback until it is submitted; every other kind marks at once. */
-export function isMockKind(kind: AttemptKind): boolean {
+export function isMockKind(kind: AttemptKind): kind is MockKind {
   return kind === 'theoryMock' || kind === 'caseMock' || kind === 'hazardMock';
 }
 

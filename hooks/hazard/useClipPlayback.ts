@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useSilentPlayer } from './useSilentPlayer';
+import { useClipPlayer } from './useClipPlayer';
 import { useAppStateChange } from '../useAppStateChange';
 
 /** iOS can pause the player for a call while the app stays active, and sends no distinct event. */
@@ -21,7 +21,7 @@ export interface ClipPlaybackOptions {
 /** One scored playback: a countdown on the first frame, then the clip from start to end. */
 export function useClipPlayback({ videoSource, countdownSeconds, onEnd }: ClipPlaybackOptions) {
   const navigation = useNavigation();
-  const player = useSilentPlayer(videoSource);
+  const player = useClipPlayer(videoSource);
   const [remainingSeconds, setRemainingSeconds] = useState(countdownSeconds);
   const [clickCount, setClickCount] = useState(0);
   // A ref, so that a click in the same frame as the end of the clip is included.

@@ -4,7 +4,7 @@ import type { VideoPlayer } from 'expo-video';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { useSilentPlayer } from './useSilentPlayer';
+import { useClipPlayer } from './useClipPlayer';
 import { useAppStateChange } from '../useAppStateChange';
 
 /** One event for each frame of a 25 fps clip. */
@@ -27,7 +27,7 @@ export interface ReviewPlaybackOptions {
 export function useReviewPlayback(options: ReviewPlaybackOptions) {
   const { videoSource, durationMs, initialTimeMs } = options;
   const navigation = useNavigation();
-  const player = useSilentPlayer(videoSource);
+  const player = useClipPlayer(videoSource);
   const timeMs = useSharedValue(initialTimeMs);
   const [isPlaying, setIsPlaying] = useState(false);
   const [isHalfSpeed, setIsHalfSpeed] = useState(false);

@@ -6,7 +6,8 @@ import { useServices } from '@/context/ServicesContext';
 import type { Caption } from '@/domain/content/article';
 import { createCaptionNarrator } from '@/services/speech/captionNarrator';
 
-import { showSpeechError, useVoice } from './useReadAloud';
+import { useVoice } from './useVoice';
+import { showSpeechError } from '../toasts';
 
 /**
  * Reads `captions` aloud while `player` plays. It follows the player and not `AppState`: Android

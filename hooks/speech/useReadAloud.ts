@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 
 import { usePreferences } from '@/context/PreferencesContext';
@@ -7,28 +6,10 @@ import { useServices } from '@/context/ServicesContext';
 import type { ReadAloud } from '@/domain/speech/readAloud';
 import { convertToSpokenText } from '@/domain/speech/spokenText';
 import type { Voice } from '@/domain/speech/voiceSelection';
-import { findVoice } from '@/services/speech/findVoice';
 
-import { showToast } from '../toasts';
+import { getVoiceAvailability, useVoice } from './useVoice';
+import { showSpeechError } from '../toasts';
 import { useAppStateChange } from '../useAppStateChange';
-
-const MISSING_VOICE_RECHECK_MS = 30_000;
-
-export function showSpeechError(): void {
-  showToast('error', "Read-aloud stopped. Check your device's speech settings.");
-}
-
-/** Returns undefined while the search runs, and null where the device has no voice. */
-export function useVoice(): Voice | null | undefined {
-  const { speech } = useServices();
-  const { data } = useQuery({
-    queryKey: ['voice'],
-    queryFn: () => findVoice(speech),
-    staleTime: (query) => (query.state.data ? Infinity : MISSING_VOICE_RECHECK_MS),
-    gcTime: Infinity,
-  });
-  return data;
-}
 
 /**
  * Reads `segments` in turn. Speech stops when the component unmounts, its screen loses focus, the
@@ -72,9 +53,4 @@ export function useReadAloud(segments: string[]): ReadAloud {
       else if (voice) void read(voice);
     },
   };
-}
-
-export function getVoiceAvailability(voice: Voice | null | undefined): ReadAloud['availability'] {
-  if (voice === undefined) return 'checking';
-  return voice ? 'available' : 'unavailable';
 }

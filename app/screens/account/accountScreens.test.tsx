@@ -4,25 +4,21 @@ import { AppState } from 'react-native';
 import { createFakeServer } from '@/dev/fakes/fakeServer';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createAccount, createSyncDevice } from '@/dev/testing/syncDevice';
+import { pressControl } from '@/dev/testing/userActions';
 import { ApiError } from '@/services/api/apiError';
 
 let server;
 let device;
 let credentials;
 
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(async () => undefined);
-}
-
 const typeText = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 async function openSignIn() {
   await renderApp(device);
-  await press('More');
-  await press(/^Account/);
-  await press('Sign in');
+  await pressControl('More');
+  await pressControl(/^Account/);
+  await pressControl('Sign in');
 }
 
 async function typeCredentials() {
@@ -41,7 +37,7 @@ test('shows each error beside its field, and sends nothing', async () => {
   const signIn = jest.spyOn(device.services.accountApi, 'signIn');
   await openSignIn();
   await typeText('Email', 'sam@');
-  await press('Sign in');
+  await pressControl('Sign in');
   expect(screen.getByText('Enter a valid email address')).toBeTruthy();
   expect(screen.getByText('Enter your password')).toBeTruthy();
   expect(signIn).not.toHaveBeenCalled();
@@ -63,7 +59,7 @@ test('says how long a rate limit lasts, until the next edit', async () => {
   jest.spyOn(device.services.accountApi, 'signIn').mockRejectedValue(error);
   await openSignIn();
   await typeCredentials();
-  await press('Sign in');
+  await pressControl('Sign in');
   expect(screen.getByText('Too many tries. Try again in 3 minutes.')).toBeTruthy();
   await typeText('Password', 'another');
   expect(screen.queryByText(/^Too many tries/)).toBeNull();
@@ -76,8 +72,8 @@ test('leaving the form before the reply cancels the sign-in', async () => {
   jest.spyOn(device.services.accountApi, 'signIn').mockReturnValue(reply);
   await openSignIn();
   await typeCredentials();
-  await press('Sign in');
-  await press('Back');
+  await pressControl('Sign in');
+  await pressControl('Back');
   await act(async () => sendReply(session));
   expect(device.services.tokenStore.getToken()).toBeNull();
 });
@@ -85,8 +81,8 @@ test('leaving the form before the reply cancels the sign-in', async () => {
 test('keeps the digits of a pasted code', async () => {
   await openSignIn();
   await typeCredentials();
-  await press('Forgot password?');
-  await press('Send code');
+  await pressControl('Forgot password?');
+  await pressControl('Send code');
   await typeText('Code', 'Code: 123 456.');
   expect(screen.getByLabelText('Code').props.value).toBe('123456');
 });
@@ -94,14 +90,14 @@ test('keeps the digits of a pasted code', async () => {
 test('resends a code once the cooldown has passed', async () => {
   await openSignIn();
   await typeCredentials();
-  await press('Forgot password?');
-  await press('Send code');
+  await pressControl('Forgot password?');
+  await pressControl('Send code');
   const firstCode = server.getResetCode(credentials.email);
   expect(screen.getByRole('button', { name: /^Resend code in/ })).toBeDisabled();
 
   device.clock.advance(30_000);
   await screen.findByRole('button', { name: 'Resend code' }, { timeout: 20_000 });
-  await press('Resend code');
+  await pressControl('Resend code');
   expect(server.getResetCode(credentials.email)).not.toBe(firstCode);
 });
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState } from 'react-native';
 
 import * as appTextModule from '@/components/AppText';
 import * as clipVideoModule from '@/components/Hazard/ClipVideo';
@@ -7,6 +7,7 @@ import * as scoringBandsModule from '@/components/Hazard/ScoringBands';
 import { getLatestPlayer } from '@/dev/testing/fakeExpoVideo';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestDevice, type TestDevice } from '@/dev/testing/testDevice';
+import { emitAppState } from '@/dev/testing/userActions';
 import { unlockModules } from '@/dev/unlockModules';
 import { STALL_TIMEOUT_MS } from '@/hooks/hazard/useClipPlayback';
 
@@ -38,12 +39,6 @@ function clickAt(timeMs: number) {
 async function playToEnd() {
   await act(async () => getLatestPlayer().emit('playToEnd'));
   await advanceTimers(100);
-}
-
-function emitAppState(state: AppStateStatus) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  const listeners = calls.filter(([event]) => event === 'change').map(([, listener]) => listener);
-  return act(async () => listeners.forEach((listener) => listener(state)));
 }
 
 const getStoredAttempts = () => device.databases.progress.getAll('SELECT score FROM attempts');

@@ -1,28 +1,24 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { APP_VERSION, SUPPORT_EMAIL } from '@/config/environment';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestDevice, type TestDevice } from '@/dev/testing/testDevice';
+import { pressControl } from '@/dev/testing/userActions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
 let device: TestDevice;
 
-async function press(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(async () => undefined);
-}
-
 beforeEach(async () => {
   device = createTestDevice();
   await renderApp(device);
-  await press('More');
-  await press('Contact');
+  await pressControl('More');
+  await pressControl('Contact');
 });
 
 test('opens an email to support with the app version and device id', async () => {
-  await press('Write an email');
+  await pressControl('Write an email');
   const deviceId = await device.services.secureStore.getItem('deviceId');
   const url = decodeURIComponent(device.links.openedUrls[0] ?? '');
   expect(url).toContain(`mailto:${SUPPORT_EMAIL}?`);
@@ -31,8 +27,8 @@ test('opens an email to support with the app version and device id', async () =>
 
 test('shows the address to copy where there is no mail app', async () => {
   device.links.canOpen = false;
-  await press('Write an email');
+  await pressControl('Write an email');
   expect(screen.getByText(SUPPORT_EMAIL)).toBeTruthy();
-  await press('Copy address');
+  await pressControl('Copy address');
   expect(setStringAsync).toHaveBeenCalledWith(SUPPORT_EMAIL);
 });

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { CoverageRow } from '@/components/Charts/CoverageRow';
 import { QueryStatus } from '@/components/Feedback/QueryStatus';
 import { CASE_SUBJECT_ICONS } from '@/components/Quiz/topicIcons';
-import { CASE_MOCK } from '@/domain/attempts/mockRules';
 import { CASE_SUBJECT_TITLES } from '@/domain/content/catalogue';
 import { useCaseProgress } from '@/hooks/progress/useProgressReports';
 
@@ -19,13 +18,7 @@ export function CaseProgress() {
     navigation.navigate('Tabs', { screen: 'CaseStudies' }, { pop: true });
   return (
     <>
-      <MockHistoryCard
-        kind="caseMock"
-        mocks={query.data.mocks}
-        passMark={CASE_MOCK.passMark}
-        maxScore={CASE_MOCK.questionCount}
-        onStart={openCaseStudies}
-      />
+      <MockHistoryCard kind="caseMock" mocks={query.data.mocks} onStart={openCaseStudies} />
       <CoverageSection
         title="By subject"
         note="“Latest” counts your last answer to each question."

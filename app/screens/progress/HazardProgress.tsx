@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { QueryStatus } from '@/components/Feedback/QueryStatus';
-import { HAZARD_MOCK } from '@/domain/attempts/mockRules';
 import { useHazardMockHistory } from '@/hooks/progress/useProgressReports';
 
 import { MockHistoryCard } from './MockHistoryCard';
@@ -17,8 +16,6 @@ export function HazardProgress() {
       <MockHistoryCard
         kind="hazardMock"
         mocks={query.data}
-        passMark={HAZARD_MOCK.passMark}
-        maxScore={HAZARD_MOCK.maxScore}
         onStart={() => navigation.navigate('HazardMockStart')}
       />
       <HazardProgressSection />

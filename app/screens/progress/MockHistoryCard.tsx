@@ -7,16 +7,17 @@ import { Card } from '@/components/Layout/Card';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
 import { SPACING } from '@/constants/layout';
 import type { MockKind } from '@/domain/attempts/attempt';
+import { MOCK_SCORING } from '@/domain/attempts/mockRules';
 import { useAccessGate } from '@/hooks/data/useAccess';
 
-export interface MockHistoryCardProps extends MockHistoryChartProps {
+export interface MockHistoryCardProps extends Pick<MockHistoryChartProps, 'mocks'> {
   kind: MockKind;
   onStart(): void;
 }
 
-export function MockHistoryCard({ kind, onStart, ...chartProps }: MockHistoryCardProps) {
+export function MockHistoryCard({ kind, mocks, onStart }: MockHistoryCardProps) {
   const { isLocked, openWithAccess } = useAccessGate();
-  const { mocks, passMark, maxScore } = chartProps;
+  const { passMark, maxScore } = MOCK_SCORING[kind];
   const passedCount = mocks.filter(({ passed }) => passed).length;
 
   if (mocks.length > 0) {
@@ -24,7 +25,7 @@ export function MockHistoryCard({ kind, onStart, ...chartProps }: MockHistoryCar
       <>
         <SectionHeader title="Recent mocks" trailing={`${passedCount} of ${mocks.length} passed`} />
         <Card>
-          <MockHistoryChart {...chartProps} />
+          <MockHistoryChart mocks={mocks} passMark={passMark} maxScore={maxScore} />
         </Card>
       </>
     );

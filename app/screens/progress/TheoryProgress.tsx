@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { CoverageRow } from '@/components/Charts/CoverageRow';
 import { QueryStatus } from '@/components/Feedback/QueryStatus';
 import { getBankIcon } from '@/components/Quiz/topicIcons';
-import { THEORY_MOCK } from '@/domain/attempts/mockRules';
 import { useTheoryProgress } from '@/hooks/progress/useProgressReports';
 import { useStartQuiz } from '@/hooks/quiz/useStartQuiz';
 
@@ -24,8 +23,6 @@ export function TheoryProgress() {
       <MockHistoryCard
         kind="theoryMock"
         mocks={mocks}
-        passMark={THEORY_MOCK.passMark}
-        maxScore={THEORY_MOCK.questionCount}
         onStart={() => navigation.navigate('TheoryMock')}
       />
       <CoverageSection

@@ -2,13 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createPurchaseDevice } from '@/dev/testing/purchaseDevice';
 import { renderApp } from '@/dev/testing/renderApp';
+import { pressControl } from '@/dev/testing/userActions';
 
 let device;
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(async () => undefined);
-}
 
 /** Holds the poll between requests. The returned function lets it go on. */
 function pausePolling() {
@@ -27,7 +23,7 @@ function createDeferred() {
 beforeEach(async () => {
   device = await createPurchaseDevice();
   await renderApp(device.device);
-  await press(/^Module 1/);
+  await pressControl(/^Module 1/);
 });
 
 test('a double tap on Buy opens one checkout', async () => {
@@ -42,14 +38,14 @@ test('a double tap on Buy opens one checkout', async () => {
 
 test('a cancelled checkout says that the purchase was not completed', async () => {
   device.scriptCheckout('failed', 'cancelled');
-  await press('Buy for £7.99');
+  await pressControl('Buy for £7.99');
   expect(await screen.findByText('Purchase not completed')).toBeVisible();
 });
 
 test('a submitted payment is confirmed with no way to pay again', async () => {
   device.scriptCheckout('pending', 'paid');
   const resumePolling = pausePolling();
-  await press('Buy for £7.99');
+  await pressControl('Buy for £7.99');
   expect(await screen.findByText('Confirming your payment')).toBeVisible();
   expect(screen.queryByRole('button', { name: /Buy|checkout/ })).toBeNull();
 
@@ -60,23 +56,23 @@ test('a submitted payment is confirmed with no way to pay again', async () => {
 
 test('a payment still pending after 2 minutes says that it will unlock', async () => {
   device.scriptCheckout('pending', 'pending');
-  await press('Buy for £7.99');
+  await pressControl('Buy for £7.99');
   expect(await screen.findByText("We'll unlock as soon as payment confirms")).toBeVisible();
 });
 
 test('a payment that confirms after the sheet has closed prompts to save the reference', async () => {
   const resumePolling = pausePolling();
-  await press('Buy for £7.99');
-  await press('Carry on revising');
+  await pressControl('Buy for £7.99');
+  await pressControl('Carry on revising');
   device.setOrderStatus('paid');
   await resumePolling();
   expect(await screen.findByText(/^Module 1 is unlocked. Save your payment/)).toBeOnTheScreen();
 });
 
 test('reopening the sheet during an open order does not offer to buy again', async () => {
-  await press('Buy for £7.99');
-  await press('Carry on revising');
-  await press(/^Module 1/);
+  await pressControl('Buy for £7.99');
+  await pressControl('Carry on revising');
+  await pressControl(/^Module 1/);
   expect(await screen.findByRole('button', { name: 'Go back to checkout' })).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
 });

@@ -1,30 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestDevice } from '@/dev/testing/testDevice';
+import { emitAppState, pressControl } from '@/dev/testing/userActions';
 
 let device;
-
-async function press(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(async () => undefined);
-}
-
-function emitAppState(state) {
-  const changeCalls = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  return act(async () => changeCalls.forEach(([, listener]) => listener(state)));
-}
 
 beforeEach(async () => {
   AppState.addEventListener.mockClear();
   device = createTestDevice();
   await renderApp(device);
-  await press('Try free questions');
+  await pressControl('Try free questions');
 });
 
 describe('while a question is read aloud', () => {
-  beforeEach(() => press('Read question aloud'));
+  beforeEach(() => pressControl('Read question aloud'));
 
   test('the next segment follows the first', async () => {
     await act(async () => device.speech.endUtterance('done'));
@@ -33,7 +24,7 @@ describe('while a question is read aloud', () => {
 
   test.each(['Next', 'Close', 'Stop reading'])('%s stops the speech', async (buttonName) => {
     expect(device.speech.isSpeaking()).toBe(true);
-    await press(buttonName);
+    await pressControl(buttonName);
     expect(device.speech.isSpeaking()).toBe(false);
   });
 
@@ -44,15 +35,15 @@ describe('while a question is read aloud', () => {
 });
 
 test('opening another screen stops the speech of an explanation', async () => {
-  await press(/^A\. /, 'radio');
-  await press('Read explanation aloud');
-  await press(/^Study: /);
+  await pressControl(/^A\. /, 'radio');
+  await pressControl('Read explanation aloud');
+  await pressControl(/^Study: /);
   expect(device.speech.isSpeaking()).toBe(false);
 });
 
 test('a report names the question and content version, and holds no answer', async () => {
-  await press(/^A\. /, 'radio');
-  await press('Report a problem');
+  await pressControl(/^A\. /, 'radio');
+  await pressControl('Report a problem');
   const body = new URL(device.links.openedUrls[0]).searchParams.get('body');
   expect(body.trim().split('\r\n')).toEqual([
     '---',
@@ -65,6 +56,6 @@ test('a report names the question and content version, and holds no answer', asy
 test('the learner is told when an answer cannot be saved', async () => {
   await screen.findByRole('radio', { name: /^A\. / });
   await device.databases.progress.execute('PRAGMA query_only = ON');
-  await press(/^A\. /, 'radio');
+  await pressControl(/^A\. /, 'radio');
   expect(await screen.findByText(/We couldn't save that/)).toBeOnTheScreen();
 });

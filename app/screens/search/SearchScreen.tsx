@@ -20,7 +20,8 @@ import { formatCount } from '@/domain/text/formatting';
 import { useSearchResults } from '@/hooks/data/useSearchResults';
 
 import { SearchResultRow } from './SearchResultRow';
-import { SearchScopeNotice, SearchSuggestions } from './SearchSuggestions';
+import { SearchScopeNotice } from './SearchScopeNotice';
+import { SearchSuggestions } from './SearchSuggestions';
 
 const FILTER_LABELS: Record<SearchFilter, string> = {
   all: 'All',

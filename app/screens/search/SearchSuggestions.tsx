@@ -2,12 +2,10 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Buttons/Touchable';
-import { Notice } from '@/components/Feedback/Notice';
 import { Icon } from '@/components/Icon';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useAccess } from '@/hooks/data/useAccess';
 
 const SUGGESTED_QUERIES = [
   'Daily rest',
@@ -33,18 +31,6 @@ export function SearchSuggestions({ onSelect }: { onSelect(query: string): void 
         ))}
       </View>
     </>
-  );
-}
-
-export function SearchScopeNotice() {
-  const { ownedModules } = useAccess();
-  if (ownedModules.includes(1) && ownedModules.includes(2)) return null;
-  return (
-    <Notice
-      tone="neutral"
-      icon="lock"
-      message="Search covers every study topic and guide, and the questions and cases that are free or unlocked."
-    />
   );
 }
 

@@ -36,7 +36,7 @@ export function AboutScreen() {
         </Card>
         <Notice message={`${NO_PASS_GUARANTEE} Rules change, so check GOV.UK before your test.`} />
         <RowGroup>
-          <AccordionRow icon="file-text" title="Where the content comes from" isOpenAtFirst>
+          <AccordionRow icon="file-text" title="Where the content comes from" isInitiallyOpen>
             <Statements
               statements={[...getProvenanceStatements(theoryBankEdition), COVERAGE_STATEMENT]}
             />

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
+import { VideoView } from 'expo-video';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getBundledAsset } from '@/components/Pictures/bundledAsset';
 import type { ExplainerVideo } from '@/domain/content/article';
 import { useCaptionNarration } from '@/hooks/speech/useCaptionNarration';
+import { useSilentPlayer } from '@/hooks/useSilentPlayer';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
 const FULLSCREEN_OPTIONS = { enable: true, orientation: 'landscape' } as const;
@@ -16,14 +17,11 @@ export interface ExplainerPlayerProps {
   onError(): void;
 }
 
-/** Plays when it mounts. `useVideoPlayer` releases the player on unmount, so no cleanup uses it. */
+/** Plays when it mounts. The player is released on unmount, so no cleanup uses it. */
 export function ExplainerPlayer({ video, onError }: ExplainerPlayerProps) {
   const isFocused = useIsFocused();
-  const player = useVideoPlayer(getBundledAsset(video.videoAsset), (newPlayer) => {
-    // The videos have no sound, so they must not take audio focus from the device's voice.
-    newPlayer.muted = true;
-    newPlayer.audioMixingMode = 'mixWithOthers';
-    newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
+  const player = useSilentPlayer(getBundledAsset(video.videoAsset), {
+    timeUpdateEventInterval: TIME_UPDATE_INTERVAL_SECONDS,
   });
 
   useCaptionNarration(player, video.captions);

@@ -6,19 +6,14 @@ import { Screen } from '@/components/Layout/Screen';
 import { ScreenBody } from '@/components/Layout/ScreenBody';
 import { ScreenHeader } from '@/components/Layout/ScreenHeader';
 import { TopicStop } from '@/components/Study/TopicStop';
-import { useContent } from '@/context/StorageContext';
-import { getRouteProgress } from '@/domain/study/routeProgress';
-import { useMarks } from '@/hooks/data/useMarks';
+import { useStudyProgress } from '@/hooks/study/useStudyProgress';
 
 import { PendingScreen } from '../errors/PendingScreen';
 
 export function StudyScreen({ navigation }: ScreenProps<'Study'>) {
-  const { studyTopics } = useContent();
-  const { query, markedIds } = useMarks('readMark');
+  const { query, stops, nextItem, description } = useStudyProgress();
   if (!query.data) return <PendingScreen query={query} />;
 
-  const { stops, doneCount, nextItem } = getRouteProgress(studyTopics, markedIds);
-  const progress = `${doneCount} of ${studyTopics.length} read`;
   const openTopic = (topicId: string) => navigation.navigate('StudyTopic', { topicId });
 
   return (
@@ -27,13 +22,13 @@ export function StudyScreen({ navigation }: ScreenProps<'Study'>) {
       <ScreenBody>
         {nextItem ? (
           <DestinationDisplay
-            label={`Next stop · ${progress}`}
+            label={`Next stop · ${description}`}
             title={nextItem.title}
             onPress={() => openTopic(nextItem.id)}
           />
         ) : (
           <DestinationDisplay
-            label={`End of the line · ${progress}`}
+            label={`End of the line · ${description}`}
             title="Time to practise"
             onPress={() => navigation.popTo('Tabs', { screen: 'Theory' })}
           />

@@ -4,19 +4,15 @@ import { AppState } from 'react-native';
 import { getLatestPlayer } from '@/dev/testing/fakeExpoVideo';
 import { renderApp } from '@/dev/testing/renderApp';
 import { createTestDevice, type TestDevice } from '@/dev/testing/testDevice';
+import { pressControl } from '@/dev/testing/userActions';
 
 const FIRST_CAPTION_TIME_MS = 3000;
 
 let device: TestDevice;
 
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(async () => undefined);
-}
-
 async function openFirstTopic() {
   await renderApp(device);
-  await press('Read the first study topic');
+  await pressControl('Read the first study topic');
   await screen.findByText('Topic 1 of 32');
 }
 
@@ -27,7 +23,7 @@ beforeEach(() => {
 describe('while a video plays', () => {
   beforeEach(async () => {
     await openFirstTopic();
-    await press('Play video');
+    await pressControl('Play video');
     await act(async () => getLatestPlayer().advanceTo(FIRST_CAPTION_TIME_MS));
     expect(device.speech.isSpeaking()).toBe(true);
   });
@@ -49,7 +45,7 @@ describe('while a video plays', () => {
     ['going back', 'Back', 'Read the first study topic'],
     ['opening the next topic', /^Next: /, 'Topic 2 of 32'],
   ])('%s releases the player and stops the voice', async (_action, buttonName, nextText) => {
-    await press(buttonName);
+    await pressControl(buttonName);
     await screen.findByText(nextText);
     expect(getLatestPlayer().isReleased).toBe(true);
     expect(device.speech.isSpeaking()).toBe(false);
@@ -66,14 +62,14 @@ describe('while a video plays', () => {
   test('a player error offers another try', async () => {
     await act(async () => getLatestPlayer().emit('statusChange', { status: 'error' }));
     expect(screen.getByText(/^This video wouldn't play/)).toBeTruthy();
-    await press('Play video');
+    await pressControl('Play video');
     expect(getLatestPlayer().playing).toBe(true);
   });
 });
 
 test('moving on to the next topic marks this one as read', async () => {
   await openFirstTopic();
-  await press(/^Next: /);
+  await pressControl(/^Next: /);
   await screen.findByText('Topic 2 of 32');
   const { marks } = await device.launch();
   expect(await marks.getMarkedIds('readMark')).toEqual(new Set(['how-the-tests-work']));

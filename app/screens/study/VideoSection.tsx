@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { usePreferences, useUpdatePreferences } from '@/context/PreferencesContext';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { ExplainerVideo } from '@/domain/content/article';
-import { getVoiceAvailability, useVoice } from '@/hooks/speech/useReadAloud';
+import { getVoiceAvailability, useVoice } from '@/hooks/speech/useVoice';
 
 import { ExplainerPlayer } from './ExplainerPlayer';
 

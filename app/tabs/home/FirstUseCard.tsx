@@ -3,16 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { ActionButton } from '@/components/Buttons/ActionButton';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { useContent } from '@/context/StorageContext';
-import { useMarks } from '@/hooks/data/useMarks';
 import { useStartQuiz } from '@/hooks/quiz/useStartQuiz';
+import { useStudyProgress } from '@/hooks/study/useStudyProgress';
 
 export function FirstUseCard() {
   const navigation = useNavigation();
-  const { banks, studyTopics } = useContent();
-  const { markedIds } = useMarks('readMark');
+  const { banks } = useContent();
+  const { doneCount, nextItem: nextTopic } = useStudyProgress();
   const startQuiz = useStartQuiz();
   const freeBank = banks.find((bank) => bank.freeTrial);
-  const nextTopic = studyTopics.find(({ id }) => !markedIds.has(id));
 
   return (
     <EmptyState title="Start with a study topic or a free question bank">
@@ -24,7 +23,7 @@ export function FirstUseCard() {
       )}
       {nextTopic && (
         <ActionButton
-          label={`Read the ${markedIds.size === 0 ? 'first' : 'next'} study topic`}
+          label={`Read the ${doneCount === 0 ? 'first' : 'next'} study topic`}
           variant="secondary"
           onPress={() => navigation.navigate('StudyTopic', { topicId: nextTopic.id })}
         />

@@ -10,13 +10,18 @@ import { SPACING } from '@/constants/layout';
 export interface AccordionRowProps {
   title: string;
   icon: IconName;
-  isOpenAtFirst?: boolean;
+  isInitiallyOpen?: boolean;
   children: ReactNode;
 }
 
 /** A row of a `RowGroup` that opens to show `children`. */
-export function AccordionRow({ title, icon, isOpenAtFirst = false, children }: AccordionRowProps) {
-  const [isOpen, setIsOpen] = useState(isOpenAtFirst);
+export function AccordionRow({
+  title,
+  icon,
+  isInitiallyOpen = false,
+  children,
+}: AccordionRowProps) {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   return (
     <View>
       <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.header}>

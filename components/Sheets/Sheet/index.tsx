@@ -43,7 +43,7 @@ export function Sheet({ title, header, onClose, footer, pageKey, children }: She
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const paddingBottom = Math.max(insets.bottom, SPACING.lg);
-  const slideAway = () => sheetRef.current?.close();
+  const closeSheet = () => sheetRef.current?.close();
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
@@ -56,12 +56,12 @@ export function Sheet({ title, header, onClose, footer, pageKey, children }: She
       navigationBarTranslucent
       supportedOrientations={SUPPORTED_ORIENTATIONS}
       aria-label={title}
-      onRequestClose={slideAway}
+      onRequestClose={closeSheet}
     >
       <GestureHandlerRootView
         collapsable={false}
         style={styles.root}
-        onAccessibilityEscape={slideAway}
+        onAccessibilityEscape={closeSheet}
       >
         <BottomSheet
           ref={sheetRef}
@@ -92,7 +92,7 @@ export function Sheet({ title, header, onClose, footer, pageKey, children }: She
                     {title}
                   </AppText>
                 )}
-                <IconButton icon="x" label="Close" onPress={slideAway} />
+                <IconButton icon="x" label="Close" onPress={closeSheet} />
               </View>
             </View>
             {children}
