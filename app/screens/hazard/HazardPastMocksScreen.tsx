@@ -16,6 +16,7 @@ export function HazardPastMocksScreen({ navigation }: ScreenProps<'HazardPastMoc
       <PastMockList
         kind="hazardMock"
         pastMocks={query.data.pastMocks}
+        emptyMessage="Each mock you finish is kept here, with its score and a replay of every clip."
         startLabel="Start hazard mock"
         onStart={() => navigation.replace('HazardMockStart')}
       />

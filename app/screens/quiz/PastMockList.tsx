@@ -11,13 +11,15 @@ export interface PastMockListProps {
   kind: MockKind;
   /** Newest first. */
   pastMocks: AttemptSummary[];
+  emptyMessage: string;
   /** The button that an empty list offers. */
   startLabel: string;
   onStart(): void;
 }
 
 /** A screen's body: the trend, and a row for each submitted mock. */
-export function PastMockList({ kind, pastMocks, startLabel, onStart }: PastMockListProps) {
+export function PastMockList(props: PastMockListProps) {
+  const { kind, pastMocks, emptyMessage, startLabel, onStart } = props;
   const openAttempt = useOpenAttempt();
 
   return (
@@ -29,10 +31,7 @@ export function PastMockList({ kind, pastMocks, startLabel, onStart }: PastMockL
       }
       renderRow={(mock) => <MockHistoryRow attempt={mock} onPress={() => openAttempt(mock)} />}
       emptyState={
-        <EmptyState
-          title="No mocks yet"
-          message="Each mock you finish is kept here, with its score and your answers."
-        >
+        <EmptyState title="No mocks yet" message={emptyMessage}>
           <ActionButton label={startLabel} onPress={onStart} />
         </EmptyState>
       }

@@ -16,6 +16,7 @@ export function PastMocksScreen({ navigation }: ScreenProps<'PastMocks'>) {
       <PastMockList
         kind="theoryMock"
         pastMocks={query.data.pastMocks}
+        emptyMessage="Each mock you finish is kept here, with its score and your answers."
         startLabel="Start mock test"
         onStart={() => navigation.replace('TheoryMock')}
       />
