@@ -2,6 +2,7 @@ import type { AccessState } from '@/domain/access/access';
 import type { Preferences } from '@/domain/preferences/preferences';
 
 import { openSessionService, type SessionService } from './account/sessionService';
+import { loadHomeOverview, type HomeOverview } from './overviews/homeOverview';
 import { abandonOutdatedAttempts, submitExpiredAttempts } from './quiz/settleAttempts';
 import type { Services } from './services';
 import { openAppStorage, type AppStorage } from './storage/appStorage';
@@ -12,6 +13,7 @@ export interface LaunchState {
   storage: AppStorage;
   preferences: Preferences;
   access: AccessState;
+  homeOverview: HomeOverview;
   session: SessionService;
   sync: SyncEngine;
 }
@@ -29,7 +31,11 @@ export async function launchApp(services: Services): Promise<LaunchState> {
     .then(() => abandonOutdatedAttempts(storage, now))
     .catch(() => undefined);
 
-  const session = await openSessionService(services, storage.progressDatabase);
+  const [session, access, homeOverview] = await Promise.all([
+    openSessionService(services, storage.progressDatabase),
+    storage.access.getState(),
+    loadHomeOverview(storage),
+  ]);
   const sync = createSyncEngine(services, storage.progressDatabase, session);
-  return { storage, preferences, session, sync, access: await storage.access.getState() };
+  return { storage, preferences, session, sync, access, homeOverview };
 }

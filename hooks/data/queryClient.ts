@@ -6,7 +6,7 @@ import type { LaunchState } from '@/services/launch';
 export const PROGRESS_KEY = 'progress';
 const ACCESS_QUERY_KEY = [PROGRESS_KEY, 'access'];
 
-export function createQueryClient({ storage, access }: LaunchState): QueryClient {
+export function createQueryClient({ storage, access, homeOverview }: LaunchState): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
       // Queries read the device, so they never wait for a network, and only a write outdates them.
@@ -17,6 +17,7 @@ export function createQueryClient({ storage, access }: LaunchState): QueryClient
 
   queryClient.setQueryDefaults(ACCESS_QUERY_KEY, { gcTime: Infinity });
   queryClient.setQueryData(ACCESS_QUERY_KEY, access);
+  queryClient.setQueryData([PROGRESS_KEY, 'home'], homeOverview);
   storage.progressDatabase.subscribe(() => void invalidateProgress(queryClient));
   return queryClient;
 }
