@@ -10,7 +10,7 @@ export function createQueryClient({ storage, access, homeOverview }: LaunchState
   const queryClient = new QueryClient({
     defaultOptions: {
       // Queries read the device, so they never wait for a network, and only a write outdates them.
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false, gcTime: 60_000 },
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false, gcTime: 5_000 },
       mutations: { networkMode: 'always' },
     },
   });

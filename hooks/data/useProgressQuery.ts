@@ -19,6 +19,6 @@ export function useProgressQuery<Data>(
   return useQuery({
     queryKey: [PROGRESS_KEY, ...key],
     queryFn: () => load(storage),
-    subscribed: isFocused,
+    enabled: isFocused,
   });
 }
