@@ -7,6 +7,8 @@ export const FONT_FAMILIES = {
 
 /** The system's text size and the app's own setting multiply, up to this. */
 export const MAX_TEXT_SCALE = 2;
+/** Lower, so that a fixed footer leaves room for the content. */
+export const BUTTON_MAX_TEXT_SCALE = 1.5;
 
 interface TypeStyle {
   fontFamily: string;

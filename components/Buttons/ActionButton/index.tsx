@@ -6,6 +6,7 @@ import { Touchable } from '@/components/Buttons/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { BUTTON_MAX_TEXT_SCALE } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 
 type ActionButtonVariant = 'primary' | 'secondary' | 'danger';
@@ -54,7 +55,7 @@ export function ActionButton(props: ActionButtonProps) {
         variant="bodyStrong"
         color={labelColor}
         align="center"
-        maxScale={1.5}
+        maxScale={BUTTON_MAX_TEXT_SCALE}
         style={styles.label}
       >
         {label}

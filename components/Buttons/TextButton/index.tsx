@@ -5,6 +5,7 @@ import { Touchable } from '@/components/Buttons/Touchable';
 import { Icon, type IconName } from '@/components/Icon';
 import type { ColorName } from '@/constants/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { BUTTON_MAX_TEXT_SCALE } from '@/constants/typography';
 
 export interface TextButtonProps {
   label: string;
@@ -32,7 +33,7 @@ export function TextButton(props: TextButtonProps) {
         variant={size === 'large' ? 'bodyStrong' : 'secondaryStrong'}
         color={color}
         align={isCentered ? 'center' : undefined}
-        maxScale={maxScale}
+        maxScale={maxScale ?? (size === 'large' ? BUTTON_MAX_TEXT_SCALE : undefined)}
         style={styles.label}
       >
         {label}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_MAX_WIDTH, SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/context/ThemeContext';
+import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 
 export interface ScreenFooterProps {
   /** The main button, which takes the spare width. */
@@ -13,12 +13,13 @@ export interface ScreenFooterProps {
 
 export function ScreenFooter({ primary, secondary }: ScreenFooterProps) {
   const styles = useStyles();
+  const { isStacked } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
       <View style={styles.buttons}>
         {secondary && <View style={styles.secondary}>{secondary}</View>}
-        <View style={styles.primary}>{primary}</View>
+        <View style={[styles.primary, isStacked && styles.stackedPrimary]}>{primary}</View>
       </View>
     </View>
   );
@@ -44,4 +45,6 @@ const useStyles = createThemedStyles((colors) => ({
   // The secondary button grows visibly only when it has wrapped onto a line of its own.
   secondary: { flexGrow: 1 },
   primary: { flexGrow: 100, flexBasis: 130 },
+  // A large label moves to a line of its own before it wraps.
+  stackedPrimary: { flexBasis: 'auto', maxWidth: '100%' },
 }));

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   },
   side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginVertical: SPACING.xs },
 });
