@@ -1,13 +1,15 @@
 import { openNodeDatabase } from '@/dev/testing/openNodeDatabase';
 
-let database;
+import { type SqlDatabase, type SqlExecutor } from './sqlDatabase';
+
+let database: SqlDatabase;
 
 beforeEach(async () => {
   database = openNodeDatabase();
   await database.execute('CREATE TABLE notes (text TEXT)');
 });
 
-async function insertAndFail(transaction) {
+async function insertAndFail(transaction: SqlExecutor) {
   await transaction.run('INSERT INTO notes VALUES (?)', ['rolled back']);
   throw new Error('Work failed');
 }

@@ -8,7 +8,7 @@ import type { Payment, PurchaseApi } from '@/services/billing/purchaseApi';
 
 const MAX_DEVICE_COUNT = 5;
 
-interface FakeOrder {
+export interface FakeOrder {
   paymentId: string;
   reference: string;
   module: ModuleId;

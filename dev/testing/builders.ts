@@ -1,8 +1,9 @@
 import type { Attempt, QuizKind } from '@/domain/attempts/attempt';
 import { createAttempt } from '@/domain/attempts/createAttempt';
-import type { Catalogue } from '@/domain/content/catalogue';
+import { type Catalogue, type TopicBank } from '@/domain/content/catalogue';
 import { createContentIndex, type ContentIndex } from '@/domain/content/contentIndex';
 import type { Question } from '@/domain/content/question';
+import type { Order } from '@/domain/purchases/order';
 
 export function buildQuestion(overrides: Partial<Question> = {}): Question {
   return {
@@ -58,6 +59,29 @@ export function buildAttempt(options: AttemptOptions = {}): Attempt {
     return { ...answer, chosenIndex: correct ? 0 : 1, correct, answeredAt: index };
   });
   return { ...attempt, answers };
+}
+
+export function buildBank(overrides: Partial<TopicBank> = {}): TopicBank {
+  return {
+    id: 'doors',
+    title: 'Doors',
+    shortTitle: 'Doors',
+    freeTrial: false,
+    questionCount: 3,
+    ...overrides,
+  };
+}
+
+export function buildOrder(overrides: Partial<Order> = {}): Order {
+  return {
+    paymentId: 'payment',
+    reference: '7K2M-9QXD-4TBW-0000',
+    module: 1,
+    status: 'paid',
+    checkoutOpenedAt: null,
+    isLinked: false,
+    ...overrides,
+  };
 }
 
 export function buildContent(overrides: Partial<Catalogue> = {}): ContentIndex {

@@ -39,3 +39,5 @@ export async function openQuiz(request: QuizRequest, storage: AppStorage, device
 
   return { ...controller, attemptId: result.attemptId, saveErrors, answer, answerEach };
 }
+
+export type OpenedQuiz = Awaited<ReturnType<typeof openQuiz>>;

@@ -10,7 +10,7 @@ import { createPurchases } from '@/services/billing/purchases';
 import { createTestDevice } from './testDevice';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeKeyValueStore } from '../fakes/fakeKeyValueStore';
-import { createFakePurchaseServer } from '../fakes/fakePurchaseServer';
+import { createFakePurchaseServer, type FakeBuyer } from '../fakes/fakePurchaseServer';
 
 /** A test device with the hosted `Billing`. Waiting between polls only advances its clock. */
 export async function createPurchaseDevice(server = createFakePurchaseServer()) {
@@ -18,7 +18,7 @@ export async function createPurchaseDevice(server = createFakePurchaseServer()) 
   const secureStore = createFakeKeyValueStore();
   let session: SessionState = { status: 'signedOut' };
   const getToken = () => (session.status === 'signedIn' ? session.token : null);
-  const buyer = { deviceId: randomUUID(), getToken };
+  const buyer: FakeBuyer = { deviceId: randomUUID(), getToken };
   const browser: CheckoutBrowser = { open: async () => null };
   const timer = { sleep: async (durationMs: number) => clock.advance(durationMs) };
 

@@ -1,15 +1,29 @@
-import { buildContent } from '@/dev/testing/builders';
+import { buildBank, buildContent } from '@/dev/testing/builders';
+import { buildClip } from '@/dev/testing/hazardBuilders';
 
-import { getMissingModule } from './access';
+import { getMissingModule, type AccessState, type AccessTarget, type ModuleId } from './access';
 
 const items = [
   { id: 'free', freeTrial: true },
   { id: 'paid', freeTrial: false },
 ];
-const content = buildContent({ banks: items, cases: items, clips: items });
-const buildAccess = (overrides) => ({ ownedModules: [], theoryMockStarts: 0, ...overrides });
+const content = buildContent({
+  banks: items.map(buildBank),
+  cases: items.map((item) => ({
+    ...item,
+    title: 'Doors',
+    subject: 'passengers',
+    questionCount: 6,
+  })),
+  clips: items.map(buildClip),
+});
+const buildAccess = (overrides: Partial<AccessState> = {}): AccessState => ({
+  ownedModules: [],
+  theoryMockStarts: 0,
+  ...overrides,
+});
 
-const PAID_TARGETS = [
+const PAID_TARGETS: [AccessTarget, ModuleId][] = [
   [{ kind: 'topic', refId: 'paid' }, 1],
   [{ kind: 'hazard', refId: 'paid' }, 1],
   [{ kind: 'hazardMock' }, 1],
@@ -17,7 +31,7 @@ const PAID_TARGETS = [
   [{ kind: 'caseMock' }, 2],
 ];
 
-test.each(['topic', 'caseStudy', 'hazard'])('the free %s is open in the trial', (kind) => {
+test.each(['topic', 'caseStudy', 'hazard'] as const)('the free %s is open in the trial', (kind) => {
   expect(getMissingModule({ kind, refId: 'free' }, buildAccess(), content)).toBeNull();
 });
 
@@ -26,7 +40,7 @@ test.each(PAID_TARGETS)('%j opens with module %i', (target, moduleId) => {
 });
 
 test.each(PAID_TARGETS)('%j stays locked with the module other than %i', (target, moduleId) => {
-  const access = buildAccess({ ownedModules: [3 - moduleId] });
+  const access = buildAccess({ ownedModules: [moduleId === 1 ? 2 : 1] });
   expect(getMissingModule(target, access, content)).toBe(moduleId);
 });
 

@@ -1,9 +1,10 @@
-import { buildAttempt, buildQuestions } from '@/dev/testing/builders';
+import { buildAttempt, buildQuestion } from '@/dev/testing/builders';
 
 import { chooseOption, moveToQuestion, toggleFlag } from './answering';
 import { THEORY_MOCK } from './mockRules';
 
-const [firstQuestion, secondQuestion] = buildQuestions(2);
+const firstQuestion = buildQuestion({ id: 'doors-0' });
+const secondQuestion = buildQuestion({ id: 'doors-1' });
 
 test('marks the chosen option against the key', () => {
   const attempt = chooseOption(buildAttempt(), firstQuestion, 2, 50);
@@ -17,7 +18,7 @@ test('keeps the first choice in practice', () => {
 
 test('lets a mock answer change', () => {
   const answered = buildAttempt({ kind: 'theoryMock', wrongCount: 1 });
-  expect(chooseOption(answered, firstQuestion, 0, 50).answers[0].correct).toBe(true);
+  expect(chooseOption(answered, firstQuestion, 0, 50).answers[0]?.correct).toBe(true);
 });
 
 test('refuses an answer at the deadline', () => {

@@ -16,6 +16,6 @@ test.each([
 
 test("separates the chosen option's note from the others", () => {
   const { chosenNote, otherNotes } = getFeedback(question, 2);
-  expect(chosenNote.text).toBe('Note C');
+  expect(chosenNote?.text).toBe('Note C');
   expect(otherNotes.map(({ text }) => text)).toEqual(['It is safe.', 'Note B', 'Note D']);
 });

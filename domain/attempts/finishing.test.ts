@@ -8,14 +8,17 @@ test.each([
   ['theoryMock', 100, 85, true],
   ['caseMock', 50, 39, false],
   ['caseMock', 50, 40, true],
-])('a %s of %i with %i right has passed = %s', (kind, questionCount, correctCount, passed) => {
-  const attempt = buildAttempt({ kind, questions: buildQuestions(questionCount), correctCount });
-  expect(submitAttempt(attempt, 1)).toMatchObject({
-    score: correctCount,
-    maxScore: questionCount,
-    passed,
-  });
-});
+] as const)(
+  'a %s of %i with %i right has passed = %s',
+  (kind, questionCount, correctCount, passed) => {
+    const attempt = buildAttempt({ kind, questions: buildQuestions(questionCount), correctCount });
+    expect(submitAttempt(attempt, 1)).toMatchObject({
+      score: correctCount,
+      maxScore: questionCount,
+      passed,
+    });
+  },
+);
 
 test('marks practice out of the questions answered', () => {
   const attempt = buildAttempt({ questions: buildQuestions(60), correctCount: 7, wrongCount: 3 });

@@ -1,15 +1,20 @@
+import { buildAttempt } from '@/dev/testing/builders';
+
+import type { AttemptSummary } from './attempt';
 import { getStatusByRefId, getTrendAttempts } from './history';
 
-const buildSummary = (overrides) => ({ refId: '1', state: 'submitted', score: 0, ...overrides });
+function buildSummary(overrides: Partial<AttemptSummary>): AttemptSummary {
+  return { ...buildAttempt(), refId: '1', state: 'submitted', ...overrides };
+}
 
 test('keeps the highest submitted score as the best', () => {
   const attempts = [30, 44, 41].map((score) => buildSummary({ score }));
-  expect(getStatusByRefId(attempts, 'device').get('1').bestAttempt.score).toBe(44);
+  expect(getStatusByRefId(attempts, 'device').get('1')?.bestAttempt?.score).toBe(44);
 });
 
 test("does not offer to resume another device's attempt", () => {
   const attempts = [buildSummary({ state: 'inProgress', deviceId: 'other' })];
-  expect(getStatusByRefId(attempts, 'device').get('1').runningAttempt).toBeNull();
+  expect(getStatusByRefId(attempts, 'device').get('1')?.runningAttempt).toBeNull();
 });
 
 test('leaves a mock that expired while away out of the trend', () => {

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import { createSeededRandom } from '@/dev/fakes/seededRandom';
-import { buildQuestions } from '@/dev/testing/builders';
+import { buildQuestion } from '@/dev/testing/builders';
 
 import { drawSample, orderForPractice } from './questionSelection';
 
-const createRange = (length) => Array.from({ length }, (_item, index) => index);
+const createRange = (length: number) => Array.from({ length }, (_item, index) => index);
 
 test('draws as many distinct items as it can, up to the count', () => {
   fc.assert(
@@ -21,7 +21,8 @@ test('draws every question about equally often', () => {
   const items = createRange(804);
   const drawCounts = items.map(() => 0);
   for (let drawIndex = 0; drawIndex < 4000; drawIndex++) {
-    drawSample(items, 100, getRandom).forEach((item) => drawCounts[item]++);
+    for (const item of drawSample(items, 100, getRandom))
+      drawCounts[item] = (drawCounts[item] ?? 0) + 1;
   }
   // The mean is 498, with a standard deviation of 21.
   expect(Math.min(...drawCounts)).toBeGreaterThan(410);
@@ -29,19 +30,22 @@ test('draws every question about equally often', () => {
 });
 
 test('orders practice as unseen, then wrong, then right', () => {
-  const [right, wrong, unseen] = buildQuestions(3);
+  const right = buildQuestion({ id: 'right' });
+  const wrong = buildQuestion({ id: 'wrong' });
+  const unseen = buildQuestion({ id: 'unseen' });
   const latestAnswers = new Map([
-    [right.id, { questionHash: right.hash, correct: true }],
-    [wrong.id, { questionHash: wrong.hash, correct: false }],
+    [right.id, { questionHash: right.hash, correct: true, answeredAt: 0 }],
+    [wrong.id, { questionHash: wrong.hash, correct: false, answeredAt: 0 }],
   ]);
   expect(orderForPractice([right, wrong, unseen], latestAnswers)).toEqual([unseen, wrong, right]);
 });
 
 test('treats a corrected question as unseen', () => {
-  const [wrong, corrected] = buildQuestions(2);
+  const wrong = buildQuestion({ id: 'wrong' });
+  const corrected = buildQuestion({ id: 'corrected' });
   const latestAnswers = new Map([
-    [wrong.id, { questionHash: wrong.hash, correct: false }],
-    [corrected.id, { questionHash: 'earlier hash', correct: true }],
+    [wrong.id, { questionHash: wrong.hash, correct: false, answeredAt: 0 }],
+    [corrected.id, { questionHash: 'earlier hash', correct: true, answeredAt: 0 }],
   ]);
   expect(orderForPractice([wrong, corrected], latestAnswers)).toEqual([corrected, wrong]);
 });

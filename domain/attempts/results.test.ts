@@ -11,7 +11,7 @@ const { answers } = buildAttempt({ kind: 'theoryMock', questions, correctCount: 
 test.each([
   ['wrong', [3]],
   ['unanswered', [4]],
-])('the %s filter keeps indexes %j', (filter, expectedIndexes) => {
+] as const)('the %s filter keeps indexes %j', (filter, expectedIndexes) => {
   expect(filterAnswers(answers, filter).map(({ index }) => index)).toEqual(expectedIndexes);
 });
 

@@ -1,8 +1,9 @@
+import type { TheoryBankEdition } from './catalogue';
 import { getModuleProvenance, getProvenanceStatements } from './provenance';
 
 const ACKNOWLEDGEMENT = 'has given permission';
 
-const getAcknowledgedTitles = (edition) =>
+const getAcknowledgedTitles = (edition: TheoryBankEdition) =>
   getProvenanceStatements(edition)
     .filter(({ statement }) => statement.includes(ACKNOWLEDGEMENT))
     .map(({ title }) => title);

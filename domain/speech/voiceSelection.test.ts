@@ -1,10 +1,14 @@
 import { selectVoice } from './voiceSelection';
 
-const buildVoice = (identifier, language) => ({ identifier, language, isEnhanced: false });
+const buildVoice = (identifier: string, language: string) => ({
+  identifier,
+  language,
+  isEnhanced: false,
+});
 
 test('prefers a British voice', () => {
   const voices = [buildVoice('samantha', 'en-US'), buildVoice('daniel', 'en-GB')];
-  expect(selectVoice(voices).identifier).toBe('daniel');
+  expect(selectVoice(voices)?.identifier).toBe('daniel');
 });
 
 test('prefers a voice that works offline', () => {
@@ -12,7 +16,7 @@ test('prefers a voice that works offline', () => {
     buildVoice('en-gb-x-gba-network', 'en-GB'),
     buildVoice('en-gb-x-gba-local', 'en-GB'),
   ];
-  expect(selectVoice(voices).identifier).toBe('en-gb-x-gba-local');
+  expect(selectVoice(voices)?.identifier).toBe('en-gb-x-gba-local');
 });
 
 test('selects nothing where no voice is English', () => {

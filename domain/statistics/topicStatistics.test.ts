@@ -1,16 +1,17 @@
-import { buildContent } from '@/dev/testing/builders';
+import { buildBank, buildContent } from '@/dev/testing/builders';
 
 import { getPercentageBand } from './percentage';
 import { getTopicStatistics, getWeakTopics } from './topicStatistics';
 
-/** Each score is [correctCount, answeredCount]. */
-function getWeakPercentages(scores) {
+type Score = [correctCount: number, answeredCount: number];
+
+function getWeakPercentages(scores: Score[]) {
   const totals = scores.map(([correctCount, answeredCount], index) => ({
     bankId: `bank-${index}`,
     correctCount,
     answeredCount,
   }));
-  const content = buildContent({ banks: totals.map(({ bankId }) => ({ id: bankId })) });
+  const content = buildContent({ banks: totals.map(({ bankId }) => buildBank({ id: bankId })) });
   return getWeakTopics(getTopicStatistics(content, totals)).map(({ percentage }) => percentage);
 }
 
@@ -27,7 +28,7 @@ test('a topic that rounds up to 80% is not weak', () => {
 });
 
 test('lists the lowest three weak topics', () => {
-  const scores = [7, 4, 6, 5].map((correctCount) => [correctCount, 10]);
+  const scores = [7, 4, 6, 5].map((correctCount): Score => [correctCount, 10]);
   expect(getWeakPercentages(scores)).toEqual([40, 50, 60]);
 });
 

@@ -1,4 +1,4 @@
-import { openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync, type WebBrowserAuthSessionResult } from 'expo-web-browser';
 
 import { deviceCheckoutBrowser } from './checkoutBrowser';
 
@@ -7,7 +7,7 @@ jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 const CHECKOUT_URL = 'https://provider.example/checkout';
 
 test('returns the link from an ephemeral session', async () => {
-  openAuthSessionAsync.mockResolvedValue({
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({
     type: 'success',
     url: 'nearside://checkout?outcome=paid',
   });
@@ -18,6 +18,6 @@ test('returns the link from an ephemeral session', async () => {
 });
 
 test.each(['cancel', 'dismiss'])('a browser closed with %s gives no link', async (type) => {
-  openAuthSessionAsync.mockResolvedValue({ type });
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({ type } as WebBrowserAuthSessionResult);
   expect(await deviceCheckoutBrowser.open(CHECKOUT_URL)).toBeNull();
 });

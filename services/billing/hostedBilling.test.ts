@@ -1,14 +1,17 @@
-import { createPurchaseDevice } from '@/dev/testing/purchaseDevice';
+import { type FakeOrder, type FakePurchaseServer } from '@/dev/fakes/fakePurchaseServer';
+import { createPurchaseDevice, type PurchaseDevice } from '@/dev/testing/purchaseDevice';
+import { requireValue } from '@/dev/testing/requireValue';
 import { unlockModules } from '@/dev/unlockModules';
+import type { ModuleId } from '@/domain/access/access';
 import { isUnlinked, RETRY_PERIOD_MS } from '@/domain/purchases/order';
 
-let device;
-let server;
+let device: PurchaseDevice;
+let server: FakePurchaseServer;
 
-async function payForModule(buyer, moduleId = 1) {
+async function payForModule(buyer: PurchaseDevice, moduleId: ModuleId = 1) {
   buyer.scriptCheckout('paid', 'paid');
   await buyer.buyModule(moduleId);
-  return server.orders.at(-1);
+  return requireValue(server.orders.at(-1));
 }
 
 async function countRecheckRequests() {
@@ -61,7 +64,7 @@ describe('a recheck', () => {
     expect(await device.getOwnedModules()).toEqual([2]);
   });
 
-  test.each(['offline', 'internal_error', 'database_unavailable', 'unauthorized'])(
+  test.each(['offline', 'internal_error', 'database_unavailable', 'unauthorized'] as const)(
     'revokes nothing after the error %s',
     async (errorCode) => {
       await payForModule(device);
@@ -106,13 +109,16 @@ describe('restoring', () => {
     expect(await device.restorePurchases('AAAA-BBBB-CCCC-DDDD')).toEqual({ status: 'rateLimited' });
   });
 
-  test.each(['pending', 'failed', 'refunded'])('a %s order unlocks nothing', async (status) => {
-    const order = await payForModule(device);
-    order.status = status;
-    const secondDevice = await createPurchaseDevice(server);
-    expect(await secondDevice.restorePurchases(order.reference)).toEqual({ status });
-    expect(await secondDevice.getOwnedModules()).toEqual([]);
-  });
+  test.each(['pending', 'failed', 'refunded'] as const)(
+    'a %s order unlocks nothing',
+    async (status) => {
+      const order = await payForModule(device);
+      order.status = status;
+      const secondDevice = await createPurchaseDevice(server);
+      expect(await secondDevice.restorePurchases(order.reference)).toEqual({ status });
+      expect(await secondDevice.getOwnedModules()).toEqual([]);
+    },
+  );
 
   test("the device's references still work after its id has changed", async () => {
     await payForModule(device);
@@ -194,7 +200,7 @@ describe('with an account', () => {
   });
 
   describe('after sign-out on a device that holds no reference', () => {
-    let order;
+    let order: FakeOrder;
 
     beforeEach(async () => {
       const buyer = await createPurchaseDevice(server);

@@ -1,12 +1,12 @@
-import { createPurchaseDevice } from '@/dev/testing/purchaseDevice';
+import { createPurchaseDevice, type PurchaseDevice } from '@/dev/testing/purchaseDevice';
 
 import { POLL_INTERVAL_MS, POLL_TIMEOUT_MS } from './hostedCheckout';
 
-let device;
+let device: PurchaseDevice;
 
 const rejectWithFullDisk = () => Promise.reject(new Error('The disk is full'));
 
-function runAfterPolls(pollCount, action) {
+function runAfterPolls(pollCount: number, action: () => unknown) {
   const { sleep } = device.timer;
   let sleepCount = 0;
   device.timer.sleep = async (durationMs) => {
@@ -39,7 +39,7 @@ test.each([
   { status: 'pending', outcome: 'pending', expected: 'pending' },
   { status: 'pending', outcome: null, expected: 'pending' },
   { status: 'pending', outcome: 'paid', expected: 'pending' },
-])(
+] as const)(
   'a $status order with the return outcome $outcome ends $expected and locked',
   async ({ status, outcome, expected }) => {
     device.scriptCheckout(status, outcome);
@@ -114,7 +114,7 @@ describe('opens no checkout', () => {
     ['payments_unavailable', 'unavailable'],
     ['internal_error', 'unavailable'],
     ['rate_limited', 'unavailable'],
-  ])('when the request fails with %s', async (errorCode, expected) => {
+  ] as const)('when the request fails with %s', async (errorCode, expected) => {
     device.server.errorCode = errorCode;
     expect(await device.buyModule(1)).toBe(expected);
   });

@@ -1,19 +1,22 @@
 import { deleteLocalProgress } from '@/database/progress/resetProgress';
-import { openQuiz } from '@/dev/testing/openQuiz';
-import { createTestDevice } from '@/dev/testing/testDevice';
+import { openQuiz, type OpenedQuiz } from '@/dev/testing/openQuiz';
+import { createTestDevice, type TestDevice } from '@/dev/testing/testDevice';
 
-const MOCK = { kind: 'theoryMock' };
-const FREE_TOPIC = { kind: 'topic', refId: 'carrying-passengers' };
+import type { QuizRequest } from './startQuiz';
+import type { AppStorage } from '../storage/appStorage';
 
-let device;
-let storage;
+const MOCK: QuizRequest = { kind: 'theoryMock' };
+const FREE_TOPIC: QuizRequest = { kind: 'topic', refId: 'carrying-passengers' };
+
+let device: TestDevice;
+let storage: AppStorage;
 
 beforeEach(async () => {
   device = createTestDevice();
   storage = await device.launch();
 });
 
-const open = (request) => openQuiz(request, storage, device);
+const open = (request: QuizRequest) => openQuiz(request, storage, device);
 
 async function getAnsweredCount() {
   const totals = await storage.statistics.getTopicTotals();
@@ -41,7 +44,7 @@ test('a mock killed at question 60 resumes with the same answers, flags and dead
 test('ten quick moves all count', async () => {
   const quiz = await open(FREE_TOPIC);
   await Promise.all(Array.from({ length: 10 }, () => quiz.moveBy(1)));
-  expect((await storage.attempts.getAttempt(quiz.attemptId)).currentIndex).toBe(10);
+  expect((await storage.attempts.getAttempt(quiz.attemptId))?.currentIndex).toBe(10);
 });
 
 test('of two quick practice choices, only the first counts', async () => {
@@ -67,7 +70,7 @@ test('an answer given just before Submit is marked', async () => {
   expect(mock.getAttempt().score).toBe(1);
 });
 
-test.each([
+test.each<[string, (mock: OpenedQuiz) => unknown, number]>([
   ['running', () => undefined, 0],
   ['abandoned', (mock) => mock.abandon(), 0],
   ['submitted', (mock) => mock.submit(), 2],

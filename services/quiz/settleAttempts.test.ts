@@ -2,15 +2,17 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { createContentRepository } from '@/database/content/contentRepository';
 import { openNodeDatabase } from '@/dev/testing/openNodeDatabase';
-import { openQuiz } from '@/dev/testing/openQuiz';
-import { BUILT_CONTENT_PATH, createTestDevice } from '@/dev/testing/testDevice';
+import { openQuiz, type OpenedQuiz } from '@/dev/testing/openQuiz';
+import { requireValue } from '@/dev/testing/requireValue';
+import { BUILT_CONTENT_PATH, createTestDevice, type TestDevice } from '@/dev/testing/testDevice';
 import { getRemainingMs } from '@/domain/attempts/deadline';
 import { getQuestionRevision } from '@/domain/content/contentIndex';
+import type { QuestionRef } from '@/domain/content/question';
 
 import { loadQuiz } from './loadQuiz';
 
-let device;
-let mock;
+let device: TestDevice;
+let mock: OpenedQuiz;
 
 beforeEach(async () => {
   device = createTestDevice();
@@ -20,11 +22,11 @@ beforeEach(async () => {
 
 async function relaunchAndGetMock() {
   const storage = await device.launch();
-  return storage.attempts.getAttempt(mock.attemptId);
+  return requireValue(await storage.attempts.getAttempt(mock.attemptId));
 }
 
 /** Relaunches on a release whose questions are `editQuestions` of today's. */
-async function installUpdate(editQuestions) {
+async function installUpdate(editQuestions: (questions: QuestionRef[]) => QuestionRef[]) {
   const catalogue = await createContentRepository(device.databases.content).getCatalogue();
   const questions = editQuestions(catalogue.questions);
   const content = openNodeDatabase();
@@ -41,21 +43,20 @@ async function installUpdate(editQuestions) {
   return device.launch();
 }
 
-function correctFirstAndRemoveSecond(questions) {
+function correctFirstAndRemoveSecond(questions: QuestionRef[]) {
   const [first, second] = mock.getAttempt().answers;
   return questions
-    .filter(({ id }) => id !== second.questionId)
+    .filter(({ id }) => id !== second?.questionId)
     .map((question) =>
-      question.id === first.questionId ? { ...question, hash: 'new' } : question,
+      question.id === first?.questionId ? { ...question, hash: 'new' } : question,
     );
 }
 
 test('85 minutes remain after 30 minutes away', async () => {
   device.clock.advance(30 * millisecondsInMinute);
   const { deadlineAt } = await relaunchAndGetMock();
-  expect(Math.round(getRemainingMs(deadlineAt, device.clock.getNow()) / millisecondsInMinute)).toBe(
-    85,
-  );
+  const remainingMs = getRemainingMs(requireValue(deadlineAt), device.clock.getNow());
+  expect(Math.round(remainingMs / millisecondsInMinute)).toBe(85);
 });
 
 test('a relaunch after 120 minutes submits the saved answers', async () => {
@@ -77,7 +78,7 @@ test('an expired mock is submitted only once', async () => {
 
 test("an update to a running mock's question abandons it and gives back its free start", async () => {
   const storage = await installUpdate(correctFirstAndRemoveSecond);
-  expect((await storage.attempts.getAttempt(mock.attemptId)).state).toBe('abandoned');
+  expect((await storage.attempts.getAttempt(mock.attemptId))?.state).toBe('abandoned');
   expect((await storage.access.getState()).theoryMockStarts).toBe(0);
 });
 
@@ -86,13 +87,13 @@ test('an update to other questions leaves a mock running', async () => {
   const storage = await installUpdate((questions) =>
     questions.filter(({ id }) => mockIds.includes(id)),
   );
-  expect((await storage.attempts.getAttempt(mock.attemptId)).state).toBe('inProgress');
+  expect((await storage.attempts.getAttempt(mock.attemptId))?.state).toBe('inProgress');
 });
 
 test('history says which questions an update has changed or removed', async () => {
   await mock.submit();
   const storage = await installUpdate(correctFirstAndRemoveSecond);
-  const { answers } = await storage.attempts.getAttempt(mock.attemptId);
+  const { answers } = requireValue(await storage.attempts.getAttempt(mock.attemptId));
   const revisions = answers
     .slice(0, 3)
     .map((answer) => getQuestionRevision(storage.content, answer));
@@ -105,5 +106,5 @@ test('a result opens whole after the bank is swapped for one with other ids', as
     questions.map((question, index) => ({ ...question, id: `CD${index}` })),
   );
   const quiz = await loadQuiz(mock.attemptId, storage, device.clock.getNow());
-  expect(quiz.attempt).toEqual(mock.getAttempt());
+  expect(quiz?.attempt).toEqual(mock.getAttempt());
 });

@@ -1,24 +1,26 @@
-import { openQuiz } from '@/dev/testing/openQuiz';
-import { createTestDevice } from '@/dev/testing/testDevice';
+import { openQuiz, type OpenedQuiz } from '@/dev/testing/openQuiz';
+import { createTestDevice, type TestDevice } from '@/dev/testing/testDevice';
 import { unlockModules } from '@/dev/unlockModules';
 
-import { startQuiz } from './startQuiz';
+import { startQuiz, type QuizRequest } from './startQuiz';
+import type { AppStorage } from '../storage/appStorage';
 
-const MOCK = { kind: 'theoryMock' };
-const FREE_TOPIC = { kind: 'topic', refId: 'carrying-passengers' };
+const MOCK: QuizRequest = { kind: 'theoryMock' };
+const FREE_TOPIC: QuizRequest = { kind: 'topic', refId: 'carrying-passengers' };
 
-let device;
-let storage;
+let device: TestDevice;
+let storage: AppStorage;
 
 beforeEach(async () => {
   device = createTestDevice();
   storage = await device.launch();
 });
 
-const start = (request) => startQuiz(request, storage, device.services);
-const open = (request) => openQuiz(request, storage, device);
+const start = (request: QuizRequest) => startQuiz(request, storage, device.services);
+const open = (request: QuizRequest) => openQuiz(request, storage, device);
 const getMockStarts = async () => (await storage.access.getState()).theoryMockStarts;
-const getQuestionIds = (quiz) => quiz.getAttempt().answers.map(({ questionId }) => questionId);
+const getQuestionIds = (quiz: OpenedQuiz) =>
+  quiz.getAttempt().answers.map(({ questionId }) => questionId);
 
 test('a mock has 100 different theory questions', async () => {
   const { answers } = (await open(MOCK)).getAttempt();

@@ -1,17 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createFakeServer } from '@/dev/fakes/fakeServer';
+import { createFakeServer, type FakeServer } from '@/dev/fakes/fakeServer';
 import { renderApp } from '@/dev/testing/renderApp';
-import { createAccount, createSyncDevice } from '@/dev/testing/syncDevice';
-import { pressControl } from '@/dev/testing/userActions';
+import { createAccount, createSyncDevice, type SyncDevice } from '@/dev/testing/syncDevice';
+import { emitAppState, pressControl } from '@/dev/testing/userActions';
+import { type Credentials, type ServerSession } from '@/services/account/accountApi';
 import { ApiError } from '@/services/api/apiError';
 
-let server;
-let device;
-let credentials;
+let server: FakeServer;
+let device: SyncDevice;
+let credentials: Credentials;
 
-const typeText = (label, text) =>
+const typeText = (label: string, text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 async function openSignIn() {
@@ -27,7 +28,7 @@ async function typeCredentials() {
 }
 
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
+  jest.mocked(AppState.addEventListener).mockClear();
   server = createFakeServer();
   credentials = await createAccount(server);
   device = await createSyncDevice(server);
@@ -67,8 +68,8 @@ test('says how long a rate limit lasts, until the next edit', async () => {
 
 test('leaving the form before the reply cancels the sign-in', async () => {
   const session = await device.services.accountApi.signIn(credentials);
-  let sendReply;
-  const reply = new Promise((resolve) => (sendReply = resolve));
+  let sendReply: (session: ServerSession) => void;
+  const reply = new Promise<ServerSession>((resolve) => (sendReply = resolve));
   jest.spyOn(device.services.accountApi, 'signIn').mockReturnValue(reply);
   await openSignIn();
   await typeCredentials();
@@ -106,7 +107,6 @@ test('syncs when the app returns to the foreground', async () => {
   await renderApp(device);
   await act(async () => undefined);
   device.network.requestKinds.length = 0;
-  const changeCalls = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  await act(async () => changeCalls.forEach(([, listener]) => listener('active')));
+  await emitAppState('active');
   expect(device.network.requestKinds).toEqual(['pull']);
 });

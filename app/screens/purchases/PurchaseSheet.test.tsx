@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createPurchaseDevice } from '@/dev/testing/purchaseDevice';
+import { createPurchaseDevice, type PurchaseDevice } from '@/dev/testing/purchaseDevice';
 import { renderApp } from '@/dev/testing/renderApp';
+import { requireValue } from '@/dev/testing/requireValue';
 import { pressControl } from '@/dev/testing/userActions';
 
-let device;
+let device: PurchaseDevice;
 
 /** Holds the poll between requests. The returned function lets it go on. */
 function pausePolling() {
@@ -15,8 +16,8 @@ function pausePolling() {
 }
 
 function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  let resolve = () => {};
+  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
   return { promise, resolve };
 }
 
@@ -27,7 +28,7 @@ beforeEach(async () => {
 });
 
 test('a double tap on Buy opens one checkout', async () => {
-  device.browser.open = jest.fn(() => createDeferred().promise);
+  device.browser.open = jest.fn(() => new Promise<null>(() => undefined));
   const buyButton = await screen.findByRole('button', { name: 'Buy for £7.99' });
   await act(async () => {
     fireEvent.press(buyButton);
@@ -51,7 +52,7 @@ test('a submitted payment is confirmed with no way to pay again', async () => {
 
   device.setOrderStatus('paid');
   await resumePolling();
-  expect(await screen.findByText(device.server.orders[0].reference)).toBeVisible();
+  expect(await screen.findByText(requireValue(device.server.orders[0]).reference)).toBeVisible();
 });
 
 test('a payment still pending after 2 minutes says that it will unlock', async () => {

@@ -2,13 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { renderApp } from '@/dev/testing/renderApp';
-import { createTestDevice } from '@/dev/testing/testDevice';
+import { requireValue } from '@/dev/testing/requireValue';
+import { createTestDevice, type TestDevice } from '@/dev/testing/testDevice';
 import { emitAppState, pressControl } from '@/dev/testing/userActions';
 
-let device;
+let device: TestDevice;
 
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
+  jest.mocked(AppState.addEventListener).mockClear();
   device = createTestDevice();
   await renderApp(device);
   await pressControl('Try free questions');
@@ -44,8 +45,8 @@ test('opening another screen stops the speech of an explanation', async () => {
 test('a report names the question and content version, and holds no answer', async () => {
   await pressControl(/^A\. /, 'radio');
   await pressControl('Report a problem');
-  const body = new URL(device.links.openedUrls[0]).searchParams.get('body');
-  expect(body.trim().split('\r\n')).toEqual([
+  const body = new URL(requireValue(device.links.openedUrls[0])).searchParams.get('body');
+  expect(body?.trim().split('\r\n')).toEqual([
     '---',
     expect.stringMatching(/^App version: /),
     'Question: carrying-passengers-001',

@@ -1,3 +1,5 @@
+import { requireValue } from '@/dev/testing/requireValue';
+
 import { formatProblem } from '../problem';
 import {
   checkCaseMocks,
@@ -50,7 +52,7 @@ describe('the theory set', () => {
 
   it('rejects a bank that is one question short', () => {
     const banks = createCompleteBanks(100);
-    banks[1].questions.pop();
+    requireValue(banks[1]).questions.pop();
     expect(checkTheorySet(createContent({ banks }))).toMatchObject([
       { item: 'drivers-hours', message: 'Expected 54 questions, found 53' },
     ]);
@@ -58,7 +60,7 @@ describe('the theory set', () => {
 
   it('rejects a second free bank', () => {
     const banks = createCompleteBanks(100);
-    banks[1].freeTrial = true;
+    requireValue(banks[1]).freeTrial = true;
     expect(checkTheorySet(createContent({ banks }))).toMatchObject([{ field: 'freeTrial' }]);
   });
 

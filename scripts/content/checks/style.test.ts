@@ -1,3 +1,5 @@
+import { requireValue } from '@/dev/testing/requireValue';
+
 import { formatProblem } from '../problem';
 import { checkStyle } from './style';
 import type { SourceCase, SourceQuestion, SourceStudyTopic } from '../source/schemas';
@@ -81,7 +83,7 @@ it.each<[string, SourceCase, string]>([
 
 it('rejects a repeated option note', () => {
   const sourceCase = createCase();
-  sourceCase.questions[0].optionNotes = ['Right.', 'Wrong.', 'Wrong.', 'Not amber.'];
+  requireValue(sourceCase.questions[0]).optionNotes = ['Right.', 'Wrong.', 'Wrong.', 'Not amber.'];
   expect(listProblems({ cases: [sourceCase] })).toEqual([
     expect.stringContaining('depot-1: optionNotes'),
   ]);

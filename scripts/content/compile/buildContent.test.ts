@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { requireValue } from '@/dev/testing/requireValue';
+
 import { CONTENT_PATHS } from '../source/paths';
 import type { SourceQuestion } from '../source/schemas';
 import {
@@ -32,7 +34,7 @@ function buildQuestions(...questions: Partial<SourceQuestion>[]) {
 }
 
 async function getQuestionHash(overrides: Partial<SourceQuestion>): Promise<string> {
-  return (await buildQuestions(overrides)).catalogue.questions[0].hash;
+  return requireValue((await buildQuestions(overrides)).catalogue.questions[0]).hash;
 }
 
 function listImages(): string[] {
@@ -73,9 +75,9 @@ it("stores a picture's aspect ratio", async () => {
 
 it('reuses an unchanged image', async () => {
   await buildQuestions(PICTURE);
-  const { ino: inode } = statSync(listImages()[0]);
+  const { ino: inode } = statSync(requireValue(listImages()[0]));
   await buildQuestions(PICTURE);
-  expect(statSync(listImages()[0]).ino).toBe(inode);
+  expect(statSync(requireValue(listImages()[0])).ino).toBe(inode);
 });
 
 it('removes an image that is no longer used', async () => {
@@ -94,7 +96,7 @@ it('keys each bundled asset by the string in the database', async () => {
   expect(assetModule.match(/^ {2}.*/gm)).toEqual([
     "  'assets/hazard/clip-01.jpg': require('../hazard/clip-01.jpg'),",
     "  'assets/hazard/clip-01.mp4': require('../hazard/clip-01.mp4'),",
-    `  'door.svg': require('./images/${path.basename(listImages()[0])}'),`,
+    `  'door.svg': require('./images/${path.basename(requireValue(listImages()[0]))}'),`,
   ]);
 });
 

@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { createAttemptRepository } from '@/database/progress/attemptRepository';
 import { openProgressDatabase } from '@/database/progress/progressDatabase';
 import { openNodeDatabase } from '@/dev/testing/openNodeDatabase';
+import { requireValue } from '@/dev/testing/requireValue';
 import { chooseOption } from '@/domain/attempts/answering';
 import { createAttempt } from '@/domain/attempts/createAttempt';
 import { THEORY_MOCK } from '@/domain/attempts/mockRules';
@@ -57,7 +58,7 @@ it('practises a picture-option question', async () => {
   const questions = content.theoryQuestions.filter(({ bankId }) => bankId === 'passengers');
   const attempt = createAttempt({ ...NEW_ATTEMPT, kind: 'topic', refId: 'passengers', questions });
   await attempts.insertUnlessRunning(attempt);
-  const [question] = await repository.getQuestions(questions.map(({ id }) => id));
+  const question = requireValue((await repository.getQuestions(questions.map(({ id }) => id)))[0]);
 
   await attempts.saveQuizProgress(chooseOption(attempt, question, 1, 2_000), 0, 2_000);
 
@@ -69,12 +70,12 @@ it('practises a picture-option question', async () => {
 
 it("bundles the picture that the correct option's cell names", async () => {
   const { repository } = await importAndBuild();
-  const [question] = await repository.getQuestions(['DD0001']);
+  const question = requireValue((await repository.getQuestions(['DD0001']))[0]);
   const { imageAsset } = question.options[question.correctIndex] as Picture;
   const assetModule = readFileSync(path.join(project.outputDirectory, 'bundledAssets.ts'), 'utf8');
   const [, file] = assetModule.match(`'${imageAsset}': require\\('(.+)'\\)`) ?? [];
 
-  const { dominant } = await sharp(path.join(project.outputDirectory, file)).stats();
+  const { dominant } = await sharp(path.join(project.outputDirectory, requireValue(file))).stats();
 
   expect(dominant.g).toBeGreaterThan(dominant.r + dominant.b);
 });
