@@ -20,9 +20,12 @@ export function DestinationDisplay({ label, title, detail, onPress }: Destinatio
   return (
     <Card onPress={onPress} style={styles.display}>
       <View style={styles.text}>
-        <AppText variant="label" color="displayTextMuted">
-          {label}
-        </AppText>
+        <View style={styles.labelLine}>
+          <AppText variant="label" color="displayTextMuted" style={styles.label}>
+            {label}
+          </AppText>
+          {onPress && isStacked && <Icon name="arrow-right" size={24} color="displayText" />}
+        </View>
         <AppText variant="destination" color="displayText" style={styles.title}>
           {title}
         </AppText>
@@ -44,6 +47,8 @@ export function DestinationDisplay({ label, title, detail, onPress }: Destinatio
 const useStyles = createThemedStyles((colors) => ({
   display: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.display },
   text: { flex: 1, gap: SPACING.xs },
+  labelLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
   title: { letterSpacing: -1 },
   arrow: {
     width: 48,

@@ -38,7 +38,9 @@ export interface OptionRowProps {
 
 export function OptionRow(props: OptionRowProps) {
   const { letter, option, state, isChosen, isBeingSpoken, onPress } = props;
-  const { colors, isTablet } = useTheme();
+  const { colors, isTablet, isStacked } = useTheme();
+  // Large text needs the full width, or long words break.
+  const isColumn = isStacked || typeof option !== 'string';
   const tone = STATE_TONES[state];
   const accentColor = tone ? colors[TONE_COLORS[tone].text] : null;
   const backgroundColor = tone ? colors[TONE_COLORS[tone].surface] : colors.surface;
@@ -53,6 +55,7 @@ export function OptionRow(props: OptionRowProps) {
       onPress={onPress}
       style={[
         styles.option,
+        isColumn && styles.columnOption,
         typeof option !== 'string' && [
           styles.pictureOption,
           isTablet && styles.tabletPictureOption,
@@ -69,12 +72,12 @@ export function OptionRow(props: OptionRowProps) {
         <SpokenText
           segments={[option]}
           activeIndex={isBeingSpoken ? 0 : null}
-          style={styles.text}
+          style={isColumn ? styles.columnText : styles.text}
         />
       ) : (
         <ContentPicture picture={{ ...option, aspectRatio: 1 }} style={styles.picture} />
       )}
-      <View style={typeof option === 'string' ? styles.verdict : styles.pictureVerdict}>
+      <View style={isColumn ? styles.columnVerdict : styles.verdict}>
         {state === 'correct' && <Icon name="check" color="success" />}
         {state === 'wrong' && <Icon name="x" color="danger" />}
       </View>
@@ -93,7 +96,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
-  pictureOption: { width: '40%', flexGrow: 1, flexDirection: 'column', alignItems: 'flex-start' },
+  columnOption: { flexDirection: 'column', alignItems: 'flex-start' },
+  pictureOption: { width: '40%', flexGrow: 1 },
   tabletPictureOption: { width: '20%' },
   letter: {
     width: 30,
@@ -103,8 +107,9 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   text: { flex: 1, marginLeft: SPACING.md },
+  columnText: { alignSelf: 'stretch', marginTop: SPACING.xs },
   picture: { width: '100%', maxWidth: 124, alignSelf: 'center', marginTop: SPACING.xs },
   // The space is kept before marking too, so that the text does not wrap again.
   verdict: { width: 24, alignItems: 'flex-end' },
-  pictureVerdict: { position: 'absolute', top: 15, right: SPACING.md },
+  columnVerdict: { position: 'absolute', top: 15, right: SPACING.md },
 });
