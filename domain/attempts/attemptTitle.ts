@@ -19,8 +19,9 @@ export function getAttemptTitle(attempt: AttemptSummary, content: ContentIndex):
       return 'Hazard mock';
     case 'mistakes':
       return 'Your mistakes';
+    // The daily plan starts these too, so the title does not say that the learner chose them.
     case 'customPractice':
-      return 'Custom practice';
+      return 'Practice round';
     case 'spacedRepetition':
       return 'Review round';
   }
