@@ -9,7 +9,9 @@ export type QuizKind =
 
 export type AttemptKind = QuizKind | 'hazard' | 'hazardMock';
 
-export type MockKind = 'theoryMock' | 'hazardMock' | 'caseMock';
+export const MOCK_KINDS = ['theoryMock', 'caseMock', 'hazardMock'] as const;
+
+export type MockKind = (typeof MOCK_KINDS)[number];
 
 export type AttemptState = 'inProgress' | 'submitted' | 'abandoned';
 
@@ -74,7 +76,7 @@ export function isResumable(attempt: AttemptSummary, deviceId: string): boolean 
 
 /** A mock holds its feedback until it is submitted; every other kind marks at once. */
 export function isMockKind(kind: AttemptKind): kind is MockKind {
-  return kind === 'theoryMock' || kind === 'caseMock' || kind === 'hazardMock';
+  return MOCK_KINDS.some((mockKind) => mockKind === kind);
 }
 
 export function isQuizKind(kind: AttemptKind): kind is QuizKind {

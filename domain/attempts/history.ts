@@ -35,6 +35,14 @@ export function splitMocks(mocks: AttemptSummary[], deviceId: string) {
   };
 }
 
+/** Returns the submitted attempt with the latest `finishedAt`, or null where there is none. */
+export function getLastSubmitted(attempts: AttemptSummary[]): AttemptSummary | null {
+  const [lastAttempt] = attempts
+    .filter(({ state }) => state === 'submitted')
+    .sort((first, second) => (second.finishedAt ?? 0) - (first.finishedAt ?? 0));
+  return lastAttempt ?? null;
+}
+
 /** Takes mocks newest first, and returns the ones that reflect ability, oldest first. */
 export function getTrendAttempts(mocks: AttemptSummary[], maxCount: number): AttemptSummary[] {
   return mocks

@@ -1,4 +1,5 @@
-import { getTrendAttempts } from '@/domain/attempts/history';
+import { MOCK_KINDS } from '@/domain/attempts/attempt';
+import { getLastSubmitted, getTrendAttempts } from '@/domain/attempts/history';
 import { getTopicStatistics, getWeakTopics } from '@/domain/statistics/topicStatistics';
 
 import type { AppStorage } from '../storage/appStorage';
@@ -6,20 +7,23 @@ import type { AppStorage } from '../storage/appStorage';
 const TREND_LENGTH = 6;
 
 export async function loadHomeOverview({ attempts, statistics, content, deviceId }: AppStorage) {
-  const [hasAttempts, runningAttempts, mocks, topicTotals] = await Promise.all([
+  const [hasAttempts, runningAttempts, mocksByKind, topicTotals] = await Promise.all([
     attempts.hasAttempts(),
     attempts.getRunningSummaries(deviceId),
-    attempts.getSummaries('theoryMock'),
+    Promise.all(MOCK_KINDS.map((kind) => attempts.getSummaries(kind))),
     statistics.getTopicTotals(),
   ]);
+  const mocks = mocksByKind.flat();
+  const lastMock = getLastSubmitted(mocks);
+  const sameKindMocks = mocks.filter(({ kind }) => kind === lastMock?.kind);
 
   return {
     hasAttempts,
     // A timed mock comes first, because its clock is running.
     runningAttempt:
       runningAttempts.find(({ deadlineAt }) => deadlineAt !== null) ?? runningAttempts[0] ?? null,
-    lastMock: mocks.find(({ state }) => state === 'submitted') ?? null,
-    trendScores: getTrendAttempts(mocks, TREND_LENGTH).map(({ score }) => score),
+    lastMock,
+    trendScores: getTrendAttempts(sameKindMocks, TREND_LENGTH).map(({ score }) => score),
     weakTopics: getWeakTopics(getTopicStatistics(content, topicTotals)),
   };
 }

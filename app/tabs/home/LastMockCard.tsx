@@ -6,9 +6,16 @@ import { PassBadge } from '@/components/Indicators/PassBadge';
 import { TrendLine } from '@/components/Indicators/TrendLine';
 import { Card } from '@/components/Layout/Card';
 import { SPACING } from '@/constants/layout';
-import { THEORY_MOCK } from '@/domain/attempts/mockRules';
+import { isMockKind, type MockKind } from '@/domain/attempts/attempt';
+import { MOCK_SCORING } from '@/domain/attempts/mockRules';
 import { useOpenAttempt } from '@/hooks/quiz/useOpenAttempt';
 import type { HomeOverview } from '@/services/overviews/homeOverview';
+
+const LABELS: Record<MockKind, string> = {
+  theoryMock: 'Last mock',
+  caseMock: 'Last case mock',
+  hazardMock: 'Last hazard mock',
+};
 
 export type LastMockCardProps = Pick<HomeOverview, 'lastMock' | 'trendScores'>;
 
@@ -16,14 +23,14 @@ export function LastMockCard({ lastMock, trendScores }: LastMockCardProps) {
   const navigation = useNavigation();
   const openAttempt = useOpenAttempt();
   const openTheory = () => navigation.navigate('Tabs', { screen: 'Theory' });
-  const note = lastMock?.expiredWhileAway
-    ? 'Expired while away'
-    : `Pass mark ${THEORY_MOCK.passMark}`;
+  const kind = lastMock && isMockKind(lastMock.kind) ? lastMock.kind : 'theoryMock';
+  const { passMark } = MOCK_SCORING[kind];
+  const note = lastMock?.expiredWhileAway ? 'Expired while away' : `Pass mark ${passMark}`;
 
   return (
     <Card onPress={lastMock ? () => openAttempt(lastMock) : openTheory} style={styles.card}>
       <AppText variant="secondary" color="textMuted">
-        Last mock
+        {LABELS[kind]}
       </AppText>
       {lastMock ? (
         <View style={styles.score}>
@@ -36,7 +43,7 @@ export function LastMockCard({ lastMock, trendScores }: LastMockCardProps) {
         <AppText variant="question">None yet</AppText>
       )}
       {trendScores.length > 1 && !lastMock?.expiredWhileAway ? (
-        <TrendLine scores={trendScores} passMark={THEORY_MOCK.passMark} />
+        <TrendLine scores={trendScores} passMark={passMark} />
       ) : (
         <AppText variant="secondary" color="textMuted">
           {note}
