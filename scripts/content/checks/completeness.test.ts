@@ -115,8 +115,12 @@ describe('a case mock', () => {
     );
   });
 
-  it('is required for every paid case', () => {
-    expect(listMockProblems([createCase()], [])).toContain('depot: caseIds: Expected 1 to 2 mocks');
+  it('is rejected with a case that two other mocks hold', () => {
+    const caseMocks = [1, 2, 3].map((mockNo) => ({ mockNo, caseIds: ['depot'] }));
+    const problems = checkCaseMocks(createContent({ cases: [createCase()], caseMocks }));
+    expect(problems.map(formatProblem).join('\n')).toContain(
+      'depot: caseIds: Expected 0 to 2 mocks',
+    );
   });
 });
 
