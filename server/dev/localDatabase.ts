@@ -12,7 +12,7 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const CONNECTION_TIMEOUT_MS = 5_000;
 
 /** Returns DATABASE_URL, or else `nearside_dev` on the local server as the current OS user. */
-export function getDevDatabaseUrl(): string {
+function getDevDatabaseUrl(): string {
   if (process.env.DATABASE_URL) {
     return parseEnvironment(databaseEnvironmentSchema, process.env).DATABASE_URL;
   }

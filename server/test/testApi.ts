@@ -9,7 +9,7 @@ import { ERROR_STATUSES, errorResponseSchema, type ErrorCode } from '../src/http
 import type { RateLimits } from '../src/rateLimits/rateLimits.ts';
 import { buildCredentials } from './builders.ts';
 
-export function createAuthorizationHeader(token?: string): Record<string, string> {
+function createAuthorizationHeader(token?: string): Record<string, string> {
   return token === undefined ? {} : { Authorization: `Bearer ${token}` };
 }
 

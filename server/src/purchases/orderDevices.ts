@@ -4,7 +4,7 @@ import type { QueryRunner } from '../database/database.ts';
 import { orderDevices } from './tables.ts';
 
 /** Includes the device that bought the module. */
-export const MAX_DEVICE_COUNT = 5;
+const MAX_DEVICE_COUNT = 5;
 
 /** Returns false when the order has no room for the device. The caller holds the order's lock. */
 export async function registerDevice(

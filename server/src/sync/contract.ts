@@ -5,7 +5,7 @@ import { attemptSchema, markSchema } from './recordSchemas.ts';
 
 export const MAX_PUSH_BYTES = 1024 * 1024;
 export const MAX_PUSH_ATTEMPT_COUNT = 100;
-export const MAX_PUSH_MARK_COUNT = 500;
+const MAX_PUSH_MARK_COUNT = 500;
 
 function createPushRequestSchema<Row extends z.ZodType, OtherRow extends z.ZodType>(
   attemptRowSchema: Row,

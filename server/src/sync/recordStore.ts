@@ -7,7 +7,7 @@ import { syncRecords } from './tables.ts';
 
 export const MAX_PAGE_ROW_COUNT = 500;
 /** A page ends with the row that reaches this size. */
-export const TARGET_PAGE_BYTES = 256 * 1024;
+const TARGET_PAGE_BYTES = 256 * 1024;
 
 /**
  * Stores each record that wins against its stored version, at a revision after `latestRevision`.

@@ -50,7 +50,7 @@ export interface Model {
 
 export const RUBBER = '#1c1c1e';
 
-export function mergeParts(parts: readonly Part[]): BufferGeometry {
+function mergeParts(parts: readonly Part[]): BufferGeometry {
   return mergeGeometries(
     parts.map(([geometry, colour]) => {
       const rgb = new Color(colour).toArray();

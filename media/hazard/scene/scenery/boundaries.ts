@@ -3,7 +3,7 @@ import { createRange } from '../../script/keyframes';
 import { sampleNoise } from '../textures/noise';
 import type { Site, Span } from './site';
 
-export const TIMBER = '#857660';
+const TIMBER = '#857660';
 const GALVANISED_STEEL = '#a9aeb0';
 
 function addRail(
