@@ -13,7 +13,10 @@ const SCREEN_PATHS = [
   '/about',
 ];
 
-test('with no account or purchase, the app requests only its own bundled files', async ({ app, context }) => {
+test('with no account or purchase, the app requests only its own bundled files', async ({
+  app,
+  context,
+}) => {
   const outsideUrls = [];
   context.on('request', (request) => {
     const url = request.url();

@@ -47,7 +47,11 @@ function getPlayerOptions(): NativeStackNavigationOptions {
 export const hazardScreens = (
   <>
     <Stack.Screen name="HazardTutorial" getComponent={() => HazardTutorialScreen} />
-    <Stack.Screen name="HazardPlayer" getComponent={() => HazardPlayerScreen} options={getPlayerOptions} />
+    <Stack.Screen
+      name="HazardPlayer"
+      getComponent={() => HazardPlayerScreen}
+      options={getPlayerOptions}
+    />
     <Stack.Screen
       name="HazardResult"
       getComponent={() => HazardResultScreen}

@@ -33,7 +33,11 @@ export const quizScreens = (
   <>
     <Stack.Screen name="TheoryMock" getComponent={() => TheoryMockScreen} />
     <Stack.Screen name="PastMocks" getComponent={() => PastMocksScreen} />
-    <Stack.Screen name="Quiz" getComponent={() => QuizScreen} getId={({ params }) => params.attemptId} />
+    <Stack.Screen
+      name="Quiz"
+      getComponent={() => QuizScreen}
+      getId={({ params }) => params.attemptId}
+    />
     <Stack.Screen name="Result" getComponent={() => ResultScreen} />
     <Stack.Screen name="ReviewList" getComponent={() => ReviewListScreen} />
     <Stack.Screen name="ReviewQuestion" getComponent={() => ReviewQuestionScreen} />
