@@ -5,6 +5,7 @@ import { ApiError } from '@/services/api/apiError';
 import { launchApp } from '@/services/launch';
 import type { Services } from '@/services/services';
 
+import { openNodeDatabase } from './openNodeDatabase';
 import { createFakeBilling } from '../fakes/fakeBilling';
 import { createFakeClock } from '../fakes/fakeClock';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
@@ -13,7 +14,6 @@ import { createFakeLinks } from '../fakes/fakeLinks';
 import { createFakeServer } from '../fakes/fakeServer';
 import { createFakeSpeechEngine } from '../fakes/fakeSpeechEngine';
 import { createSeededRandom } from '../fakes/seededRandom';
-import { openNodeDatabase } from './openNodeDatabase';
 
 export const BUILT_CONTENT_PATH = 'assets/generated/content.db';
 
