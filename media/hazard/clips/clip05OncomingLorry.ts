@@ -55,7 +55,6 @@ export const clip05: Clip = {
     { from: 175, to: 255, degrees: -34 },
   ]),
   features: [
-    { kind: 'sign', sign: 'roadNarrows', at: 48 },
     { kind: 'slowMarking', at: 56 },
     { kind: 'frontage', frontage: 'church', side: LEFT, from: 118, to: 170 },
     { kind: 'sideRoad', side: LEFT, at: 30 },

@@ -16,7 +16,6 @@ export type SignName =
   | 'bendRight'
   | 'sideRoadLeft'
   | 'sideRoadRight'
-  | 'roadNarrows'
   | 'children'
   | 'horses'
   | 'roadWorks'

@@ -102,15 +102,6 @@ const SIGN_PAINTERS: Record<SignName, SignPainter> = {
   bendRight: createBendSign(RIGHT),
   sideRoadLeft: createSideRoadSign(LEFT),
   sideRoadRight: createSideRoadSign(RIGHT),
-  roadNarrows: createWarningSign((painter) => {
-    for (const side of [LEFT, RIGHT])
-      painter.strokeLine(BLACK, 6, [
-        [14 * side, 41],
-        [14 * side, 26],
-        [7 * side, 14],
-        [7 * side, -4],
-      ]);
-  }),
   children: createWarningSign((painter) => {
     paintIcon(painter, mdiWalk, -6, 17, 50, true);
     paintIcon(painter, mdiWalk, 16, 25, 35, true);
