@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-import concurrently from 'concurrently';
+import { runDevCommands } from './runDevCommands';
 
 const hasServerPackages = existsSync('server/node_modules');
 
@@ -12,13 +12,9 @@ if (!hasServerPackages) {
   console.log('The API is off, because its packages are missing: run npm ci --prefix server.\n');
 }
 
-const commands = [
+runDevCommands(
   { command: 'expo start dev --dev-client --scheme nearside', env: { EXPO_NO_TELEMETRY: '1' } },
-  ...(hasServerPackages ? [{ command: 'npm run dev --prefix server --silent' }] : []),
-];
-
-// `raw` gives Expo the terminal, for its QR code and key commands. If the API cannot start it says
-// why and exits, and the app runs on without it.
-concurrently(commands, { raw: true, successCondition: 'command-0' }).result.catch(() => {
+  hasServerPackages ? 'npm run dev --prefix server --silent' : undefined,
+).catch(() => {
   process.exitCode = 1;
 });
