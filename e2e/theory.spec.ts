@@ -106,6 +106,7 @@ test('resetting progress keeps the count of free mocks', async ({ app }) => {
   await app.relaunch('/settings');
   await app.tap(/^Reset progress Start/);
   await app.tap('Reset progress');
+  await expect(app.getText('Your progress has been reset')).toBeVisible();
   await app.tap('Back');
   await expect(app.getText('Start with a study topic or a free question bank')).toBeVisible();
 

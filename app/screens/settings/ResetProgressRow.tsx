@@ -1,15 +1,20 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ListRow } from '@/components/List/ListRow';
 import { ConfirmSheet } from '@/components/Sheets/ConfirmSheet';
 import { useSession } from '@/context/SessionContext';
 import { useResetProgress } from '@/hooks/data/useResetProgress';
+import { showToast } from '@/hooks/toasts';
 
 export function ResetProgressRow() {
   const { resetProgress, isResetting } = useResetProgress();
   const isSignedIn = useSession().status === 'signedIn';
   const [isConfirming, setIsConfirming] = useState(false);
   const scope = isSignedIn ? 'in your account and on all your devices' : 'on this device';
+
+  // A signed-in reset syncs first, and would also clear anything answered in the meantime.
+  usePreventRemove(isResetting, () => showToast('info', 'Still resetting. This takes a moment.'));
 
   function confirmReset() {
     setIsConfirming(false);
