@@ -110,3 +110,20 @@ test('syncs when the app returns to the foreground', async () => {
   await emitAppState('active');
   expect(device.network.requestKinds).toEqual(['pull']);
 });
+
+test('a signed-in reset keeps the learner on Settings while it waits for the server', async () => {
+  await openSignIn();
+  await typeCredentials();
+  await pressControl('Sign in');
+  await screen.findByText('Progress backed up');
+  await pressControl('Back');
+  await pressControl('Settings');
+  jest.spyOn(device.services.syncApi, 'pull').mockReturnValue(new Promise(() => undefined));
+
+  await pressControl(/^Reset progress/);
+  await pressControl('Reset progress');
+  await screen.findByText('Resetting…');
+  await pressControl('Back');
+
+  expect(screen.getByText('Resetting…')).toBeOnTheScreen();
+});
