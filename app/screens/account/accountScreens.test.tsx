@@ -118,10 +118,11 @@ test('a signed-in reset keeps the learner on Settings while it waits for the ser
   await screen.findByText('Progress backed up');
   await pressControl('Back');
   await pressControl('Settings');
-  jest.spyOn(device.services.syncApi, 'pull').mockReturnValue(new Promise(() => undefined));
+  jest.spyOn(device.services.syncApi, 'pullChanges').mockReturnValue(new Promise(() => undefined));
 
   await pressControl(/^Reset progress/);
-  await pressControl('Reset progress');
+  const [, confirmButton] = screen.getAllByRole('button', { name: 'Reset progress' });
+  fireEvent.press(confirmButton);
   await screen.findByText('Resetting…');
   await pressControl('Back');
 
