@@ -28,6 +28,18 @@ export function createAttemptRepository(database: ProgressDatabase) {
       );
     },
 
+    /** Returns the latest mock of `kind`, and the `trendLength` latest that count in a trend. */
+    getLatestMocks(kind: AttemptKind, trendLength: number): Promise<AttemptSummary[]> {
+      const selectIds = `SELECT id FROM attempts WHERE kind = ? AND deleted_at IS NULL AND state = 'submitted'`;
+      return selectAttemptSummaries(
+        database,
+        `WHERE id IN (${selectIds} ORDER BY finished_at DESC LIMIT 1)
+           OR id IN (${selectIds} AND NOT expired_while_away ORDER BY started_at DESC LIMIT ?)
+         ORDER BY started_at DESC`,
+        [kind, kind, trendLength],
+      );
+    },
+
     /** Returns the attempts that `deviceId` can resume, most recently used first. */
     getRunningSummaries(deviceId: string): Promise<AttemptSummary[]> {
       return selectAttemptSummaries(

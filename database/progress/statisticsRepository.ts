@@ -1,3 +1,4 @@
+import type { TopicBank } from '@/domain/content/catalogue';
 import type { QuestionRef } from '@/domain/content/question';
 import type { LatestAnswers } from '@/domain/statistics/latestAnswers';
 import type { TopicTotals } from '@/domain/statistics/topicStatistics';
@@ -8,11 +9,23 @@ type LatestAnswerRow = [questionId: string, questionHash: string, correct: numbe
 
 export function createStatisticsRepository(database: ProgressDatabase) {
   return {
-    getTopicTotals(): Promise<TopicTotals[]> {
-      return database.getAll<TopicTotals>(
-        `SELECT bank_id AS bankId, COUNT(*) AS answeredCount, SUM(correct) AS correctCount
-         FROM answers WHERE is_counted = 1 AND bank_id IS NOT NULL GROUP BY bank_id`,
+    /** Leaves out a bank with no counted answers. */
+    async getTopicTotals(banks: TopicBank[]): Promise<TopicTotals[]> {
+      // Counting two index ranges for each bank takes half the time of a GROUP BY.
+      const countAnswers = 'SELECT COUNT(*) FROM answers WHERE is_counted = 1 AND bank_id = value';
+      const rows = await database.getAll<{
+        bankId: string;
+        correctCount: number;
+        wrongCount: number;
+      }>(
+        `SELECT value AS bankId, (${countAnswers} AND correct = 1) AS correctCount,
+           (${countAnswers} AND correct = 0) AS wrongCount
+         FROM json_each(?)`,
+        [JSON.stringify(banks.map(({ id }) => id))],
       );
+      return rows
+        .map(({ wrongCount, ...row }) => ({ ...row, answeredCount: row.correctCount + wrongCount }))
+        .filter(({ answeredCount }) => answeredCount > 0);
     },
 
     async getLatestAnswers(questions: QuestionRef[]): Promise<LatestAnswers> {

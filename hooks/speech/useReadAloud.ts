@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { usePreferences } from '@/context/PreferencesContext';
 import { useServices } from '@/context/ServicesContext';
@@ -12,7 +12,7 @@ import { showSpeechError } from '../toasts';
 import { useAppStateChange } from '../useAppStateChange';
 
 /**
- * Reads `segments` in turn. Speech stops when the component unmounts, its screen loses focus, the
+ * Reads `segments` in turn. Speech stops when they change, the component unmounts, its screen loses focus, the
  * app leaves the foreground, or another passage starts.
  */
 export function useReadAloud(segments: string[]): ReadAloud {
@@ -27,6 +27,8 @@ export function useReadAloud(segments: string[]): ReadAloud {
   }, [speech]);
 
   useFocusEffect(useCallback(() => stop, [stop]));
+  const passage = segments.join('');
+  useEffect(() => stop, [passage, stop]);
   useAppStateChange((isActive) => {
     if (!isActive) stop();
   });

@@ -10,8 +10,8 @@ export async function loadHomeOverview({ attempts, statistics, content, deviceId
   const [hasAttempts, runningAttempts, mocksByKind, topicTotals] = await Promise.all([
     attempts.hasAttempts(),
     attempts.getRunningSummaries(deviceId),
-    Promise.all(MOCK_KINDS.map((kind) => attempts.getSummaries(kind))),
-    statistics.getTopicTotals(),
+    Promise.all(MOCK_KINDS.map((kind) => attempts.getLatestMocks(kind, TREND_LENGTH))),
+    statistics.getTopicTotals(content.banks),
   ]);
   const mocks = mocksByKind.flat();
   const lastMock = getLastSubmitted(mocks);

@@ -8,7 +8,7 @@ import type { AppStorage } from '../storage/appStorage';
 export async function loadTheoryOverview({ attempts, statistics, content, deviceId }: AppStorage) {
   const [mocks, topicTotals, latestAnswers] = await Promise.all([
     attempts.getSummaries('theoryMock'),
-    statistics.getTopicTotals(),
+    statistics.getTopicTotals(content.banks),
     statistics.getLatestAnswers(content.theoryQuestions),
   ]);
 

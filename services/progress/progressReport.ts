@@ -11,7 +11,7 @@ import type { AppStorage } from '../storage/appStorage';
 
 /** Returns the latest mocks of `kind` that reflect ability, oldest first. */
 export async function loadMockHistory({ attempts }: AppStorage, kind: MockKind) {
-  return getTrendAttempts(await attempts.getSummaries(kind), CHART_MOCK_COUNT);
+  return getTrendAttempts(await attempts.getLatestMocks(kind, CHART_MOCK_COUNT), CHART_MOCK_COUNT);
 }
 
 export async function loadTheoryProgress(storage: AppStorage) {
@@ -19,7 +19,7 @@ export async function loadTheoryProgress(storage: AppStorage) {
   const [access, mocks, topicTotals, latestAnswers, cards] = await Promise.all([
     storage.access.getState(),
     loadMockHistory(storage, 'theoryMock'),
-    statistics.getTopicTotals(),
+    statistics.getTopicTotals(content.banks),
     statistics.getLatestAnswers(content.theoryQuestions),
     loadReviewCards(storage),
   ]);

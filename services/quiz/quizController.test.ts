@@ -19,7 +19,7 @@ beforeEach(async () => {
 const open = (request: QuizRequest) => openQuiz(request, storage, device);
 
 async function getAnsweredCount() {
-  const totals = await storage.statistics.getTopicTotals();
+  const totals = await storage.statistics.getTopicTotals(storage.content.banks);
   return totals.reduce((sum, { answeredCount }) => sum + answeredCount, 0);
 }
 
@@ -50,7 +50,7 @@ test('ten quick moves all count', async () => {
 test('of two quick practice choices, only the first counts', async () => {
   const quiz = await open(FREE_TOPIC);
   await Promise.all([quiz.answer(false), quiz.answer(true)]);
-  expect(await storage.statistics.getTopicTotals()).toMatchObject([
+  expect(await storage.statistics.getTopicTotals(storage.content.banks)).toMatchObject([
     { answeredCount: 1, correctCount: 0 },
   ]);
 });

@@ -41,8 +41,10 @@ test('copies a long history to another device in several batches and pages', asy
 
   expect(await tablet.listRows()).toEqual(await phone.listRows());
   expect(phone.network.requestKinds).toEqual(['pull', 'push', 'push']);
-  expect(await tablet.getApp().storage.statistics.getTopicTotals()).toEqual(
-    await phone.getApp().storage.statistics.getTopicTotals(),
+  expect(
+    await tablet.getApp().storage.statistics.getTopicTotals(phone.getApp().storage.content.banks),
+  ).toEqual(
+    await phone.getApp().storage.statistics.getTopicTotals(phone.getApp().storage.content.banks),
   );
 });
 

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useDeferredValue, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import Animated, { FadeInDown, useReducedMotion } from 'react-native-reanimated';
 
@@ -35,7 +35,7 @@ export interface QuestionPageProps {
   onToggleFlag?(): void;
 }
 
-/** One question. Key it by the question, so that moving on resets its scroll and stops speech. */
+/** One question. Its views are reused for the next, which costs less than mounting them again. */
 export function QuestionPage(props: QuestionPageProps) {
   const { question, scenario, label, answer, isMarked, notice, onChoose, onToggleFlag } = props;
   const { isTablet } = useTheme();
@@ -51,6 +51,14 @@ export function QuestionPage(props: QuestionPageProps) {
   ]);
   // A screen reader's focus stays on the Next button when the question changes.
   useAnnouncement(`${label}. ${question.stem}`);
+
+  // The marked options show first, and the explanation follows in a later render.
+  const explainedQuestionId = useDeferredValue(isMarked ? question.id : null);
+
+  useLayoutEffect(() => {
+    hasJustAnsweredRef.current = false;
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [question.id]);
 
   function chooseOption(optionIndex: number) {
     hasJustAnsweredRef.current = true;
@@ -85,7 +93,9 @@ export function QuestionPage(props: QuestionPageProps) {
         {!onToggleFlag && <BookmarkButton questionId={question.id} />}
       </View>
       {notice}
-      {scenarioProps && !isTablet && <Scenario {...scenarioProps} isCollapsible />}
+      {scenarioProps && !isTablet && (
+        <Scenario key={question.id} {...scenarioProps} isCollapsible />
+      )}
       <QuestionCard
         question={question}
         chosenIndex={answer.chosenIndex}
@@ -93,7 +103,7 @@ export function QuestionPage(props: QuestionPageProps) {
         spokenIndex={readAloud.activeIndex}
         onChoose={chooseOption}
       />
-      {isMarked && (
+      {isMarked && explainedQuestionId === question.id && (
         <View onLayout={scrollToExplanation}>
           <Animated.View entering={EXPLANATION_ENTRANCE}>
             <Explanation question={question} chosenIndex={answer.chosenIndex} />
@@ -106,8 +116,12 @@ export function QuestionPage(props: QuestionPageProps) {
   if (!scenarioProps || !isTablet) return body;
   return (
     <View style={styles.columns}>
-      <ScreenBody style={styles.scenarioColumn} contentContainerStyle={styles.scenarioContent}>
-        <Scenario {...scenarioProps} />
+      <ScreenBody
+        key={caseId}
+        style={styles.scenarioColumn}
+        contentContainerStyle={styles.scenarioContent}
+      >
+        <Scenario key={question.id} {...scenarioProps} />
       </ScreenBody>
       {body}
     </View>

@@ -2,13 +2,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { ActionButton } from '@/components/Buttons/ActionButton';
 import { IconButton } from '@/components/Buttons/IconButton';
 import { TextButton } from '@/components/Buttons/TextButton';
 import { Screen } from '@/components/Layout/Screen';
 import { ScreenBody } from '@/components/Layout/ScreenBody';
-import { ScreenFooter } from '@/components/Layout/ScreenFooter';
 import { MockClock } from '@/components/Quiz/MockClock';
+import { QuizFooter } from '@/components/Quiz/QuizFooter';
 import { QuizHeader } from '@/components/Quiz/QuizHeader';
 import { useServices } from '@/context/ServicesContext';
 import { useContent } from '@/context/StorageContext';
@@ -72,8 +71,7 @@ export function QuizRunner({ quiz }: { quiz: Quiz }) {
       const markRead = () => setReadCaseIds([...readCaseIds, newScenario.caseId]);
       return { label: 'Go to the question', onPress: markRead };
     }
-    if (isLast) return { label: isMock ? 'Review' : 'See results', onPress: finish };
-    return { label: 'Next', onPress: () => controller.moveBy(1) };
+    return isLast ? { label: isMock ? 'Review' : 'See results', onPress: finish } : undefined;
   };
 
   const practiceLabel = attempt.kind === 'caseStudy' ? 'Case study' : title;
@@ -107,7 +105,6 @@ export function QuizRunner({ quiz }: { quiz: Quiz }) {
         </ScreenBody>
       ) : (
         <QuestionPage
-          key={question.id}
           question={question}
           scenario={scenario}
           label={isMock ? `Question ${position}` : practiceLabel}
@@ -117,16 +114,10 @@ export function QuizRunner({ quiz }: { quiz: Quiz }) {
           onToggleFlag={isMock ? controller.toggleFlag : undefined}
         />
       )}
-      <ScreenFooter
-        secondary={
-          <ActionButton
-            label="Previous"
-            variant="secondary"
-            disabled={currentIndex === 0}
-            onPress={() => controller.moveBy(-1)}
-          />
-        }
-        primary={<ActionButton {...getForwardAction()} />}
+      <QuizFooter
+        isFirst={currentIndex === 0}
+        forwardAction={getForwardAction()}
+        onMove={controller.moveBy}
       />
       {isMock && <LeaveMockGuard attempt={attempt} onAbandon={controller.abandon} />}
       {isReviewOpen && (

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
 import type { ScreenProps } from '@/app/navigation/stack';
-import { ActionButton } from '@/components/Buttons/ActionButton';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { Notice } from '@/components/Feedback/Notice';
 import { Screen } from '@/components/Layout/Screen';
 import { ScreenBody } from '@/components/Layout/ScreenBody';
-import { ScreenFooter } from '@/components/Layout/ScreenFooter';
+import { QuizFooter } from '@/components/Quiz/QuizFooter';
 import { QuizHeader } from '@/components/Quiz/QuizHeader';
 import { useContent } from '@/context/StorageContext';
 import { isAnswered } from '@/domain/attempts/attempt';
@@ -48,7 +47,6 @@ export function ReviewQuestionScreen({ route, navigation }: ScreenProps<'ReviewQ
       />
       {question ? (
         <QuestionPage
-          key={question.id}
           question={question}
           scenario={scenariosByCaseId[question.caseId ?? '']}
           label={getGroupTitle(content, question) ?? ''}
@@ -62,22 +60,12 @@ export function ReviewQuestionScreen({ route, navigation }: ScreenProps<'ReviewQ
           <EmptyState icon="archive" title="This question has been removed" message={scoreNote} />
         </ScreenBody>
       )}
-      <ScreenFooter
-        secondary={
-          <ActionButton
-            label="Previous"
-            variant="secondary"
-            disabled={index === 0}
-            onPress={() => moveBy(-1)}
-          />
+      <QuizFooter
+        isFirst={index === 0}
+        forwardAction={
+          index === answers.length - 1 ? { label: 'Done', onPress: navigation.goBack } : undefined
         }
-        primary={
-          index === answers.length - 1 ? (
-            <ActionButton label="Done" onPress={navigation.goBack} />
-          ) : (
-            <ActionButton label="Next" onPress={() => moveBy(1)} />
-          )
-        }
+        onMove={moveBy}
       />
     </Screen>
   );
