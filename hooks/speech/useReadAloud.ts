@@ -12,8 +12,8 @@ import { showSpeechError } from '../toasts';
 import { useAppStateChange } from '../useAppStateChange';
 
 /**
- * Reads `segments` in turn. Speech stops when they change, the component unmounts, its screen loses focus, the
- * app leaves the foreground, or another passage starts.
+ * Reads `segments` in turn. Speech stops when they change, the component unmounts, its screen
+ * loses focus, the app leaves the foreground, or another passage starts.
  */
 export function useReadAloud(segments: string[]): ReadAloud {
   const { speech } = useServices();

@@ -47,7 +47,6 @@ export function SearchQuestionScreen({ route, navigation }: ScreenProps<'SearchQ
     <Screen>
       <ScreenHeader title="Question" />
       <QuestionPage
-        key={questionId}
         question={question}
         scenario={scenario}
         label={`${getGroupTitle(content, question)} · Not scored`}
