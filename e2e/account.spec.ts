@@ -17,7 +17,7 @@ async function answerFreeQuestions(app, counts) {
   await app.tap('Close');
 }
 
-test('check 9: a second device shows the same statistics and mock results', async ({
+test('acceptance 9: a second device shows the same statistics and mock results', async ({
   app,
   secondApp,
 }) => {

@@ -11,7 +11,7 @@ test.describe('the free clip', () => {
     await createHazardDriver(page).waitForPlayback();
   });
 
-  test('acceptance check 5: a click at 11.2 s scores 4, and the review shows it', async ({
+  test('acceptance 5: a click at 11.2 s scores 4, and the review shows it', async ({
     app,
     page,
   }) => {
@@ -41,7 +41,7 @@ test.describe('the free clip', () => {
     await expect(app.getButton(/^Clip 1,.*Best score 4 out of 5/)).toBeVisible();
   });
 
-  test('acceptance check 6: twelve clicks score 0', async ({ app, page }) => {
+  test('acceptance 6: twelve clicks score 0', async ({ app, page }) => {
     for (let index = 0; index < 12; index++) await page.mouse.click(200, 150);
     await expect(page.getByRole('img', { name: '12 flags' })).toBeVisible();
     await expect(page.getByRole('img', { name: 'Score 0 out of 5' })).toBeVisible({

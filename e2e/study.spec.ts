@@ -17,7 +17,7 @@ async function goOffline(context) {
   await context.setOffline(true);
 }
 
-test("plays a topic's video from the app's own files while offline", async ({
+test("acceptance 12: plays a topic's video from the app's own files while offline", async ({
   app,
   page,
   context,
